@@ -1,0 +1,12 @@
+export const FACILITY_TYPES = ['transit_station', 'school', 'supermarket', 'convenience_store', 'park'] as const;
+export type FacilityType = (typeof FACILITY_TYPES)[number];
+
+export interface Facility {
+  name: string;
+  types: FacilityType[];
+  rating?: number;
+  geometry: {location: {lat: number; lng: number}};
+}
+
+/** Maps a grid cell's key to its facilities as text, so that a lookup parses only the cells around one point. */
+export type FacilityDataset = Record<string, string>;

@@ -1,0 +1,62 @@
+import type {Language} from '../language.ts';
+import type {DealType} from '../notes/note-enums.ts';
+import {formatNumber, formatTenths} from './format-number.ts';
+
+const THOUSAND = 1000;
+const WAN = 10_000;
+const MILLION = 1_000_000;
+const YI = 100_000_000;
+const EXACT_FRACTION_DIGITS = 4;
+
+/** Screens set `unit` in smaller type than `amount`. */
+export interface PriceParts {
+  amount: string;
+  unit: string;
+}
+
+export function formatPriceParts(price: number, dealType: DealType, language: Language): PriceParts {
+  if (dealType === 'buy') {
+    return language === 'zh-TW' ? formatChineseSalePrice(price) : formatEnglishSalePrice(price);
+  }
+  return language === 'zh-TW'
+    ? {amount: formatNumber(price), unit: '元/月'}
+    : {amount: formatAmount(price, language), unit: '/mo'};
+}
+
+/** A total price (`2,980萬`, `NT$29.8M`) or a monthly rent (`18,000元/月`, `NT$18,000/mo`). */
+export function formatPrice(price: number, dealType: DealType, language: Language): string {
+  const {amount, unit} = formatPriceParts(price, dealType, language);
+  return amount + unit;
+}
+
+/** Whole TWD: `1,200元` or `NT$1,200`. */
+export function formatAmount(amount: number, language: Language): string {
+  return language === 'zh-TW' ? `${formatNumber(amount)}元` : `NT$${formatNumber(amount)}`;
+}
+
+export function formatPricePerPing(pricePerPing: number, dealType: DealType, language: Language): string {
+  const isAbbreviated = dealType === 'buy' && pricePerPing >= WAN;
+  if (language === 'zh-TW') {
+    return `${isAbbreviated ? `${formatTenths(pricePerPing / WAN)}萬` : formatAmount(pricePerPing, language)}/坪`;
+  }
+  return `${isAbbreviated ? `NT$${formatNumber(pricePerPing / THOUSAND)}K` : formatAmount(pricePerPing, language)}/ping`;
+}
+
+function formatChineseSalePrice(price: number): PriceParts {
+  if (price < WAN) {
+    return {amount: formatNumber(price), unit: '元'};
+  }
+  const yiCount = Math.floor(price / YI);
+  const wanCount = (price % YI) / WAN;
+  if (wanCount === 0) {
+    return {amount: formatNumber(yiCount), unit: '億'};
+  }
+  const yiPrefix = yiCount > 0 ? `${yiCount}億` : '';
+  return {amount: yiPrefix + formatNumber(wanCount, EXACT_FRACTION_DIGITS), unit: '萬'};
+}
+
+function formatEnglishSalePrice(price: number): PriceParts {
+  return price < MILLION
+    ? {amount: formatAmount(price, 'en'), unit: ''}
+    : {amount: `NT$${formatNumber(price / MILLION, EXACT_FRACTION_DIGITS)}M`, unit: ''};
+}

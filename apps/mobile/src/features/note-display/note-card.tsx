@@ -1,0 +1,104 @@
+import {formatShortDate} from '@viewing-notes/domain/format/format-date';
+import {formatArea, formatFloors, formatRegion, joinFacts} from '@viewing-notes/domain/format/format-home';
+import {formatPricePerPing} from '@viewing-notes/domain/format/format-price';
+import {calculatePricePerPing} from '@viewing-notes/domain/notes/costs';
+import type {HomeDescription} from '@viewing-notes/domain/notes/note-content';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useLanguage} from '../../i18n/use-language.ts';
+import {Card} from '../../ui/card.tsx';
+import {Icon} from '../../ui/icon.tsx';
+import {Text} from '../../ui/text.tsx';
+import {createThemedStyles} from '../../ui/theme.ts';
+import {radius, spacing} from '../../ui/tokens.ts';
+import {Touchable} from '../../ui/touchable.tsx';
+import {NotePhoto} from './note-photo.tsx';
+import {OverallScore} from './overall-score.tsx';
+import {PriceText} from './price-text.tsx';
+
+interface NoteCardProps {
+  noteId: string;
+  home: HomeDescription;
+  coverPhotoId: string | undefined;
+  /** Null outside selection mode. In it, the card is a checkbox. */
+  isSelected: boolean | null;
+  onPress(noteId: string): void;
+  onLongPress(noteId: string): void;
+  /** Displayed after the title outside selection mode. */
+  titleAccessory?: ReactNode;
+  badges?: ReactNode;
+  /** Displayed under the pressable area, so it may have controls of its own. */
+  footer?: ReactNode;
+}
+
+/** A row of My Notes or Saved. */
+export function NoteCard(props: NoteCardProps): ReactElement {
+  const {noteId, home, coverPhotoId, isSelected, onPress, onLongPress, titleAccessory, badges, footer} = props;
+  const {t} = useTranslation('note');
+  const language = useLanguage();
+  const styles = useStyles();
+  const pricePerPing = calculatePricePerPing(home);
+  const sizeFacts = joinFacts([
+    home.areaPing !== null && formatArea(home.areaPing, language),
+    formatFloors(home, language),
+    pricePerPing !== null && formatPricePerPing(pricePerPing, home.dealType, language),
+  ]);
+
+  return (
+    <Card style={isSelected === true && styles.selectedCard}>
+      <Touchable
+        role={isSelected === null ? 'button' : 'checkbox'}
+        aria-checked={isSelected ?? undefined}
+        onPress={() => onPress(noteId)}
+        onLongPress={() => onLongPress(noteId)}
+        style={styles.row}
+      >
+        <NotePhoto noteId={noteId} photoId={coverPhotoId} size="thumbnail" style={styles.cover} />
+        <View style={styles.summary}>
+          <View style={styles.titleRow}>
+            <Text variant="heading" numberOfLines={2} style={styles.title}>
+              {home.title}
+            </Text>
+            {isSelected === null ? titleAccessory : <SelectionMark isSelected={isSelected} />}
+          </View>
+          <Text variant="caption" color="textSecondary">
+            {joinFacts([
+              t(`dealType.${home.dealType}`),
+              formatRegion(home, language),
+              home.viewedOn !== null && formatShortDate(home.viewedOn),
+            ])}
+          </Text>
+          <View style={styles.priceRow}>
+            {home.price !== null && <PriceText price={home.price} dealType={home.dealType} />}
+            <OverallScore scores={home} />
+          </View>
+          {sizeFacts !== '' && (
+            <Text variant="caption" color="textSecondary">
+              {sizeFacts}
+            </Text>
+          )}
+          <View style={styles.badges}>{badges}</View>
+        </View>
+      </Touchable>
+      {footer}
+    </Card>
+  );
+}
+
+function SelectionMark({isSelected}: {isSelected: boolean}): ReactElement {
+  return <Icon icon={isSelected ? CircleCheck : Circle} size={22} color={isSelected ? 'primary' : 'controlBorder'} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  selectedCard: {borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}`},
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
+  cover: {width: '31%', maxWidth: 120, aspectRatio: 0.94, borderRadius: radius.control},
+  summary: {flex: 1, gap: 2},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  title: {flex: 1},
+  priceRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
+  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
+}));

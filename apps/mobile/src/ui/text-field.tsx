@@ -1,0 +1,99 @@
+import {useState, type ComponentRef, type ReactElement, type ReactNode, type Ref} from 'react';
+import {TextInput, View, type StyleProp, type TextInputProps, type ViewStyle} from 'react-native';
+import {Text} from './text.tsx';
+import {createThemedStyles, useColors} from './theme.ts';
+import {MIN_TOUCH_SIZE, radius, spacing, typography} from './tokens.ts';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Displayed after the label, such as a badge. */
+  labelAccessory?: ReactNode;
+  unit?: string;
+  /** Displayed under the input unless there is an error. */
+  hint?: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const {label, labelAccessory, unit, hint, error, style, onFocus, onBlur, ...inputProps} = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, style]}>
+      <View style={styles.labelRow}>
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+        {labelAccessory}
+      </View>
+      <View style={[styles.box, isFocused && styles.focusedBox, error !== undefined && styles.invalidBox]}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? unit}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline === true && styles.multilineInput]}
+        />
+        {unit !== undefined && (
+          <Text variant="callout" color="textSecondary" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+      </View>
+      <FieldMessage hint={hint} error={error} />
+    </View>
+  );
+}
+
+export function FieldMessage({hint, error}: Pick<TextFieldProps, 'hint' | 'error'>): ReactElement | null {
+  if (error !== undefined) {
+    return (
+      <Text variant="caption" color="danger" role="alert" aria-live="polite">
+        {error}
+      </Text>
+    );
+  }
+  return hint === undefined ? null : (
+    <Text variant="caption" color="textSecondary">
+      {hint}
+    </Text>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {gap: spacing.xs},
+  labelRow: {minHeight: 20, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: {borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}`},
+  invalidBox: {borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}`},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+  multilineInput: {minHeight: 96, maxHeight: 200, paddingTop: spacing.md, textAlignVertical: 'top'},
+  unit: {paddingEnd: spacing.md},
+}));

@@ -2,6 +2,8 @@ import type {ListingFieldName} from '../listing/listing-fields.ts';
 import type {ChecklistAnswers, PhotoReference} from './note-content.ts';
 import type {BuildingType, DealType, DecisionStatus, PartyType, RentalType, Visibility} from './note-enums.ts';
 
+export type AdSource = 'image' | 'text';
+
 /** The editor's state, which a draft stores. Typed fields hold the text as typed; paths match those of NoteContent. */
 export interface NoteFormValues {
   title: string;
@@ -47,5 +49,7 @@ export interface NoteFormValues {
   /** Null leaves an existing note's visibility alone, so that an old draft cannot republish it. */
   visibility: Visibility | null;
   /** The fields whose current value came from an ad. */
-  importedFields: Partial<Record<ListingFieldName, 'image' | 'text'>>;
+  importedFields: Partial<Record<ListingFieldName, AdSource>>;
+  /** False while `dealType` is the default of a new note, which an ad may replace. */
+  isDealTypeChosen: boolean;
 }

@@ -1,0 +1,153 @@
+import {normalizeAdText} from './ad-text.ts';
+import {type Direction, findNeighbor, isSameColumn, measureGap, sortInReadingOrder} from './cell-geometry.ts';
+import {findLabels, isValueOfRole, type Label} from './labels.ts';
+import type {TextBox, TextLine} from './listing-fields.ts';
+
+/** Characters past this count are ignored. A whole listing page has about 5,000. */
+export const MAX_AD_TEXT_LENGTH = 20_000;
+
+/** A piece of an ad whose text includes the label and the unit that stood in cells of their own. */
+export interface AdCell {
+  text: string;
+  box: TextBox;
+  /** The text height divided by the ad's median text height. */
+  relativeSize: number;
+  labels: Label[];
+}
+
+type Fragment = Pick<AdCell, 'text' | 'box'>;
+
+const MIN_CONFIDENCE = 0.5;
+
+// Gaps are in text heights.
+const MAX_UNIT_GAP = 8;
+const MAX_ADJACENT_VALUE_GAP = 5;
+const MAX_STACKED_VALUE_GAP = 2;
+const MAX_ROW_VALUE_GAP = 40;
+
+/** A cell that matches the first pattern continues in a cell to its right that matches the second. */
+const CONTINUATIONS: readonly (readonly [RegExp, RegExp])[] = [
+  [/\d$/, /^(?:[萬億]元?|[元坪年樓層房廳衛]|個月|平方公尺|m2|f)(?![\u3400-\u9FFFa-z])|^\/|^[,.]\d/],
+  [/\d ?[萬元f樓層]$/, /^(?:\/|元(?![\u3400-\u9FFF]))/],
+  [/[\df樓層] ?\/$|\$$|\d億$/, /^(?:共 ?)?\d|^[月坪]$/],
+  [/\d ?[房廳]$/, /^\d ?(?:[廳衛]|$)/],
+  [/^[總售單租坪屋樓格地車權建]$/, /^[價金數齡層別高局址位狀坪](?![\u3400-\u9FFF])/],
+];
+const UNIT_LINE_PATTERN = /^(?:萬元?|元|坪)(?: ?\/ ?[月坪])?$/;
+
+/** Turns recognized or pasted lines into cells in reading order. */
+export function buildAdCells(lines: readonly TextLine[]): AdCell[] {
+  const fragments = sortInReadingOrder(createFragments(lines));
+  const heights = fragments.map(({box}) => box.height).sort((first, second) => first - second);
+  const medianHeight = heights[Math.floor((heights.length - 1) / 2)] ?? 1;
+  joinContinuations(fragments);
+  attachLabels(fragments);
+  return fragments
+    .filter(({text}) => text !== '')
+    .map(({text, box}) => ({text, box, relativeSize: box.height / medianHeight, labels: findLabels(text)}));
+}
+
+function createFragments(lines: readonly TextLine[]): Fragment[] {
+  const fragments: Fragment[] = [];
+  let remainingLength = MAX_AD_TEXT_LENGTH;
+  let rowIndex = 0;
+  for (const {text, box, confidence = 1} of lines) {
+    const lineText = text.slice(0, remainingLength);
+    remainingLength -= lineText.length;
+    if (confidence < MIN_CONFIDENCE || !/[^\s:：|]/.test(lineText)) {
+      continue;
+    }
+    const cellTexts = box === undefined ? lineText.split('\t') : [lineText];
+    cellTexts.forEach((cellText, columnIndex) => {
+      fragments.push({text: normalizeAdText(cellText), box: box ?? createGridBox(rowIndex, columnIndex)});
+    });
+    rowIndex++;
+  }
+  return fragments.filter(({text}) => text !== '');
+}
+
+/** Pasted text is laid out as a table of lines and tab stops, so that the rules for images apply to it too. */
+function createGridBox(rowIndex: number, columnIndex: number): TextBox {
+  return {left: 10 * columnIndex, top: 1.5 * rowIndex, width: 8, height: 1};
+}
+
+/** Moves each unit to its number. A fragment whose text was moved is left empty. */
+function joinContinuations(fragments: Fragment[]): void {
+  fragments.forEach((fragment, index) => {
+    for (let next = findContinuation(fragments, index); next !== undefined; next = findContinuation(fragments, index)) {
+      fragment.text += next.text;
+      fragment.box = {
+        ...fragment.box,
+        width: Math.max(fragment.box.width, next.box.left + next.box.width - fragment.box.left),
+      };
+      next.text = '';
+    }
+  });
+}
+
+function findContinuation(fragments: Fragment[], index: number): Fragment | undefined {
+  const text = fragments[index]?.text ?? '';
+  const continuations = CONTINUATIONS.filter(([endPattern]) => endPattern.test(text));
+  if (continuations.length === 0) {
+    return undefined;
+  }
+  const right = findNeighbor(fragments, index, 'right', MAX_UNIT_GAP);
+  if (right !== undefined && continuations.some(([, startPattern]) => startPattern.test(right.text))) {
+    return right;
+  }
+  const below = /\d$/.test(text) ? findNeighbor(fragments, index, 'below', 1) : undefined;
+  return below !== undefined && UNIT_LINE_PATTERN.test(below.text) ? below : undefined;
+}
+
+/** Moves each label to its value. Every label tries the most usual layout before any label tries the next one. */
+function attachLabels(fragments: Fragment[]): void {
+  const pendingLabels = fragments.map(({text}) => findTrailingLabel(text));
+  const layouts = [
+    (index: number) => [findNeighbor(fragments, index, 'right', MAX_ADJACENT_VALUE_GAP)],
+    (index: number) => listStackedNeighbors(fragments, index),
+    (index: number) => [findNeighbor(fragments, index, 'right', MAX_ROW_VALUE_GAP)],
+  ];
+  for (const listNeighbors of layouts) {
+    fragments.forEach((fragment, index) => {
+      const label = pendingLabels[index];
+      const value =
+        label && listNeighbors(index).find((neighbor) => neighbor && isUnlabeledValue(neighbor.text, label));
+      if (label !== undefined && value !== undefined) {
+        value.text = `${label.text}:${value.text}`;
+        fragment.text = fragment.text.slice(0, -label.text.length).trim();
+        pendingLabels[index] = undefined;
+      }
+    });
+  }
+}
+
+/** Finds a label that ends the text and is not merely the last word of a title. */
+function findTrailingLabel(text: string): Label | undefined {
+  const label = findLabels(text).at(-1);
+  if (label === undefined || label.end < text.length || label.isFeature) {
+    return undefined;
+  }
+  return /^\D{0,2}$|[ /]$/.test(text.slice(0, label.start)) ? label : undefined;
+}
+
+/** Lists the cells below and above a label. The one above comes first only when it is clearly nearer. */
+function listStackedNeighbors(fragments: Fragment[], index: number): Fragment[] {
+  const box = fragments[index]?.box;
+  const gapPenalties: [Direction, number][] = [
+    ['below', 0],
+    ['above', 0.3],
+  ];
+  return gapPenalties
+    .flatMap(([direction, penalty]) => {
+      const neighbor = findNeighbor(fragments, index, direction, MAX_STACKED_VALUE_GAP);
+      const isStacked = box !== undefined && neighbor !== undefined && isSameColumn(box, neighbor.box);
+      return isStacked ? [{neighbor, gap: measureGap(box, neighbor.box) + penalty}] : [];
+    })
+    .sort((first, second) => first.gap - second.gap)
+    .map(({neighbor}) => neighbor);
+}
+
+function isUnlabeledValue(text: string, label: Label): boolean {
+  const valueText = text.replace(/^: ?/, '');
+  return isValueOfRole(valueText, label.role) && findLabels(valueText.split(/\d/, 1)[0] ?? '').length === 0;
+}

@@ -1,0 +1,49 @@
+import {normalizeText} from '../text/normalize-text.ts';
+
+// Each pair is a Simplified or variant character and its Traditional form. Characters that are also correct in
+// Traditional names, such as 里, 后, 庄 and 朴, are absent on purpose.
+const VARIANT_PAIRS =
+  '万萬 亿億 价價 总總 单單 权權 状狀 楼樓 层層 龄齡 厅廳 卫衛 衞衛 车車 费費 区區 乡鄉 镇鎮 县縣 号號 积積 数數 ' +
+  '属屬 阳陽 设設 记記 录錄 实實 约約 顶頂 盖蓋 电電 华華 厦廈 独獨 别別 个個 间間 门門 预預 贷貸 备備 额額 补補 ' +
+  '东東 内內 兴興 义義 桥橋 园園 龙龍 凤鳳 丰豐 湾灣 复復 国國 庆慶 罗羅 长長 宁寧 乐樂 树樹 头頭 荣榮 学學 ' +
+  '芦蘆 坜壢 龟龜 杨楊 莺鶯 峡峽 云雲 兰蘭 莲蓮 营營 冈岡 观觀 关關 业業 爱愛 开開 买買 卖賣 户戶 机機 荐薦';
+const TRADITIONAL_CHARACTERS = new Map(VARIANT_PAIRS.split(' ').map((pair) => [pair.charAt(0), pair.charAt(1)]));
+const VARIANT_PATTERN = new RegExp(`[${[...TRADITIONAL_CHARACTERS.keys()].join('')}]`, 'g');
+
+/** Stands in for a phone number, so that its digits cannot be read as an amount. */
+export const PHONE_NUMBER_MARK = '☎';
+
+const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  // Emoji, arrows, bullets and Markdown emphasis.
+  [/[\uD800-\uDFFF\u2190-\u21FF\u2500-\u27BF\u2B00-\u2BFF*_]/g, ' '],
+  [/[−–—‐]/g, '-'],
+  [/[〜∼]/g, '~'],
+  [/[丨·・•‧](?!\d{1,2}坪)|(?<!\d)[丨·・•‧]/g, '|'],
+  [/[·・•‧]/g, '.'],
+  [/\s+/g, ' '],
+  // The host of a link tells the deal type; its path holds only IDs.
+  [/(https?:\/\/[\w.-]{1,80})[!-~]{0,2000}/g, '$1'],
+  [/(?<![\d,.])(?:09\d{2}[- ]?\d{3}[- ]?\d{3}|\(?0[2-8]\d?\)?[- ]?\d{3,4}[- ]?\d{4})(?!\d)/g, PHONE_NUMBER_MARK],
+  // Dates and times of day.
+  [/(?<![\d,.])\d{2,4}([/.-])[01]?\d\1[0-3]?\d(?![\d坪房])|(?<![\d,.])[0-2]?\d:[0-5]\d(?![\d,.坪])/g, ' '],
+  // Letters that a recognizer confuses with digits, and spaces that it inserts in numbers.
+  [/(?<=\d[\d,.Oo]{0,8})[Oo](?![a-np-z]{2})/g, '0'],
+  [/(?<=\d[,.]?)[lI](?=[\d,.坪萬F樓])|(?<![A-Za-z])[lI](?=\d{0,2},\d{3}|F\/)|(?<=\bB|\/)[lI](?=\d?[F/樓])/g, '1'],
+  [/(?<=(?<![\d,./])\d{1,3}), (?=\d{3}(?!\d))/g, ','],
+  [/(?<=[^\d.]\d|\d\d) ?\. (?=\d{1,3} ?[坪年萬])/g, '.'],
+  [/(?<=\d ?)[圷呯抨評秤枰]|(?<=\d\.\d{1,3})平(?![方米面車])/g, '坪'],
+  // Justified labels, such as 屋 齡 and 管 理 費.
+  [/(?<=(?:^|[^\u3400-\u9FFF])[\u3400-\u9FFF]) (?=[\u3400-\u9FFF](?:$|[^\u3400-\u9FFF]))/g, ''],
+];
+
+/** Returns one line of an ad in lowercase Traditional Chinese, without numbers that never describe a home. */
+export function normalizeAdText(text: string): string {
+  let result = normalizeText(text).replace(
+    VARIANT_PATTERN,
+    (variant) => TRADITIONAL_CHARACTERS.get(variant) ?? variant,
+  );
+  for (const [pattern, replacement] of REPLACEMENTS) {
+    result = result.replace(pattern, replacement);
+  }
+  return result.trim().toLowerCase();
+}

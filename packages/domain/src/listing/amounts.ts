@@ -1,0 +1,95 @@
+import {TEN_THOUSAND} from '../text/numerals.ts';
+import {parseAmount} from '../text/parse-number.ts';
+import type {AdCell} from './ad-cells.ts';
+import {findMentions, getParsedValue, type Mention} from './candidates.ts';
+import type {LabelRole} from './labels.ts';
+
+/** A number that may be an amount of money. */
+export interface Amount {
+  mention: Mention;
+  /** TWD, unless the 萬 of a number without a unit was omitted or not recognized. */
+  value: number;
+  role: LabelRole | undefined;
+  hasMultiplier: boolean;
+  hasCurrency: boolean;
+  isMonthly: boolean;
+  /** The amount is the upper bound of a range. */
+  isRangeEnd: boolean;
+}
+
+const DIGITS = '\\d{1,11}(?:[,.]\\d{1,4}){0,3}';
+// After digits, 萬 can also start a name such as 萬華 or 萬大路.
+const WAN = '萬(?!華(?!廈)|[芳隆里丹巒榮坪]|[\\u3400-\\u9FFF][路街])';
+const ARABIC_NUMERAL =
+  `${DIGITS}(?: ?億(?: ?${DIGITS} ?萬)?| ?${WAN}(?:(?<=(?<![\\d,.])\\d{1,2}萬)(?:\\d千|\\d{4}|\\d)(?![\\d,.房坪樓年f]))?|` +
+  '[千kw](?![a-z]))?';
+const CHINESE_NUMERAL = '[一二兩三四五六七八九十]{1,3}[萬千][零一二兩三四五六七八九十百千萬]{0,7}(?![房廳])';
+const AMOUNT_PATTERN = new RegExp(
+  `((?:ntd?|twd)[ .]?\\$? ?|\\$ ?)?(?<!\\d[,.]?)(${ARABIC_NUMERAL}|${CHINESE_NUMERAL})( ?[元塊])?` +
+    '( ?(?:[/每]|(?<=元)[1l|]?) ?(?:月(?![租付繳])|mo))?',
+  'g',
+);
+
+const OTHER_UNIT_PATTERN =
+  /^ ?(?:[%坪年號巷弄戶樓層筆件次人米吋]|m2|公[尺里分]|平方|分鐘|以[下內上]|\/ ?(?:度|年|季|天|日|晚|人|半年|學期))/;
+const OTHER_PURPOSE_PATTERN =
+  /^ ?(?:以[下內上]|[/一每] ?(?:度|年|季|天|日|晚|半年|學期))|^(?:精?裝[潢修]|人|次|瀏覽|禮|液晶| ?電視)/;
+const PER_PING_PATTERN = /^ ?[/每] ?(?:建?坪|m2|p)|^[1l|一]?坪(?!數)|^\/$/;
+const RANGE_START_PATTERN = /^ ?[~\-至到] ?\$?\d[\d,.]{0,9}(?:\d{3}|,\d{3}| ?[萬k])/;
+const RANGE_END_PATTERN = /\d ?[萬元k]? ?[~\-至到] ?$/;
+// A recognizer often reads the comma of 18,000 as a dot. 1.245億 and 2.125萬/月 are real decimals.
+const MISREAD_COMMA_PATTERN = /\.(?=\d{3}(?!\d| ?億))/g;
+
+const PRICE_ROLES: readonly LabelRole[] = ['salePrice', 'rentPrice', 'price', 'earlierPrice'];
+const COST_ROLES: readonly LabelRole[] = ['unitPrice', 'otherAmount', 'managementFee', 'parking'];
+
+export function findAmounts(cells: readonly AdCell[]): Amount[] {
+  return findMentions(cells, AMOUNT_PATTERN).flatMap((mention) => parseAmountMention(mention) ?? []);
+}
+
+export function isPriceRole(role: LabelRole | undefined): boolean {
+  return role !== undefined && PRICE_ROLES.includes(role);
+}
+
+/** Tells whether a price per ping in `unitPrices` confirms the total price and area. */
+export function isConsistentWithUnitPrice(price: number, areaPing: number, unitPrices: readonly number[]): boolean {
+  return unitPrices.some((unitPrice) => Math.abs((unitPrice * areaPing) / price - 1) < 0.01);
+}
+
+function parseAmountMention(mention: Mention): Amount | null {
+  const {groups, label, textBefore, textAfter} = mention;
+  const [currencyPrefix, numeral = '', currencySuffix, monthlySuffix] = groups;
+  const hasCurrency = currencyPrefix !== undefined || currencySuffix !== undefined;
+  const isMonthly = monthlySuffix !== undefined || /每月[ :約]{0,3}$/.test(textBefore);
+  const hasOwnMultiplier = /[萬億千kw]/.test(numeral);
+  const hasUnit = hasCurrency || hasOwnMultiplier || monthlySuffix !== undefined;
+  if ((hasUnit ? OTHER_PURPOSE_PATTERN : OTHER_UNIT_PATTERN).test(textAfter) || RANGE_START_PATTERN.test(textAfter)) {
+    return null;
+  }
+
+  const role = PER_PING_PATTERN.test(textAfter) ? 'unitPrice' : getAmountRole(mention, hasUnit);
+  const isDecimal = hasOwnMultiplier && (isMonthly || role === 'rentPrice' || role === 'unitPrice');
+  const labelUnit = !hasOwnMultiplier && label?.text.includes('(萬') ? '萬' : '';
+  const value = getParsedValue(
+    parseAmount((isDecimal ? numeral : numeral.replace(MISREAD_COMMA_PATTERN, ',')) + labelUnit),
+  );
+  if (value === null || (numeral.endsWith('k') && value < TEN_THOUSAND && role === undefined && !isMonthly)) {
+    return null;
+  }
+  const hasMultiplier = hasOwnMultiplier || labelUnit !== '';
+  return {mention, value, role, hasMultiplier, hasCurrency, isMonthly, isRangeEnd: RANGE_END_PATTERN.test(textBefore)};
+}
+
+/** A label of another quantity, such as 坪數, claims a number only when the number has no unit of money. */
+function getAmountRole(
+  {label, phraseLabel, trailingLabel, textAfter}: Mention,
+  hasUnit: boolean,
+): LabelRole | undefined {
+  if (label !== undefined && (!hasUnit || isPriceRole(label.role) || COST_ROLES.includes(label.role))) {
+    return label.role;
+  }
+  if (phraseLabel !== undefined && !phraseLabel.isFeature && COST_ROLES.includes(phraseLabel.role)) {
+    return phraseLabel.role;
+  }
+  return trailingLabel?.role === 'managementFee' && textAfter.startsWith('管') ? 'managementFee' : undefined;
+}

@@ -1,0 +1,27 @@
+import type {DealType} from '../notes/note-enums.ts';
+
+const RENT_WORD_PATTERN =
+  /出租|招租|租屋|月租|租金|房租|押金|租期|租補|[直短分轉首]租|整層住家|獨立套房|雅房|開伙|養寵|房東|\brent/g;
+const SALE_WORD_PATTERN =
+  /出售|[售總開]價|[自急銷]售|買[屋房賣]|中古屋|萬 ?\/ ?坪|單價|權狀|建坪|主建|公設|地坪|自備|房貸|首購|收租|投報|\b(?:sale|buy)/g;
+const REQUEST_PATTERN = /(?<![要需請])求租|[徵尋](?:租|屋|套?房(?!客))|求購/;
+const BUDGET_PATTERN = /預算[^\d\n]{0,6}\d/;
+const OFFER_PATTERN = /出租|招租|出售|售價|總價/;
+
+/** Returns the deal type for which the ad uses more distinct words. */
+export function inferDealType(adText: string): DealType | null {
+  const rentWordCount = new Set(adText.match(RENT_WORD_PATTERN)).size;
+  const saleWordCount = new Set(adText.match(SALE_WORD_PATTERN)).size;
+  if (rentWordCount === saleWordCount) {
+    return null;
+  }
+  return rentWordCount > saleWordCount ? 'rent' : 'buy';
+}
+
+/** Tells whether the text asks for a home. A group's name or a site's menu can mention 求租 beside a real offer. */
+export function isHomeRequest(adText: string, hasPrice: boolean): boolean {
+  if (hasPrice) {
+    return REQUEST_PATTERN.test(adText) && !OFFER_PATTERN.test(adText);
+  }
+  return REQUEST_PATTERN.test(adText) || BUDGET_PATTERN.test(adText);
+}

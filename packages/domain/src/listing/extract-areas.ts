@@ -1,0 +1,115 @@
+import round from 'lodash/round.js';
+import {NOTE_RANGES} from '../notes/note-limits.ts';
+import {correctRoundingError} from '../text/numerals.ts';
+import {parseArea} from '../text/parse-number.ts';
+import type {AdCell} from './ad-cells.ts';
+import {findMentions, getParsedValue, isInRange, isStandalone, type Mention, selectBestValue} from './candidates.ts';
+import type {Label, LabelRole} from './labels.ts';
+import type {ListingFields} from './listing-fields.ts';
+
+export interface Area {
+  mention: Mention;
+  /** Ping, not rounded. */
+  value: number;
+  label: Label | undefined;
+}
+
+const AREA_PATTERN =
+  /(?<![\d.li]|\d,)(\d{1,5}(?:[,.]\d{1,4}){0,2}|[一二兩三四五六七八九十][一二三四五六七八九十百]{0,4}(?=坪))( ?(?:坪|m2|平方公尺|平方米|平米|ping))?/g;
+const RANGE_START_PATTERN = /^ ?[~\-至到、] ?\d[\d.]{0,6} ?坪|^以[上下內]/;
+const RANGE_END_PATTERN = /\d ?坪? ?[~\-至到] ?$/;
+const NUMBER_END_PATTERN = /^(?:$|[ ,|(;)](?![%萬元年樓個房]))/;
+
+/** How strongly each label says that its value is the total. Areas of parts serve only when no total is shown. */
+const TOTAL_SCORES: Partial<Record<LabelRole, number | null>> = {
+  totalArea: 20,
+  area: 16,
+  usableArea: 9,
+  interiorArea: 4,
+  mainArea: 0,
+  ancillaryArea: null,
+  balconyArea: null,
+  otherArea: null,
+  parking: null,
+};
+const SCORES = {unlabeled: 10, afterFeature: 7, confirmed: 8, standalone: 2, decimal: 1};
+const MAX_PARKING_AREA_PING = 60;
+
+export function findAreas(cells: readonly AdCell[]): Area[] {
+  return findMentions(cells, AREA_PATTERN).flatMap((mention) => {
+    const [numeral = '', unit] = mention.groups;
+    const label = [mention.label, mention.trailingLabel].find(
+      (candidate) => candidate && candidate.role in TOTAL_SCORES,
+    );
+    const isRange = RANGE_START_PATTERN.test(mention.textAfter) || RANGE_END_PATTERN.test(mention.textBefore);
+    if (isRange || (unit === undefined && !isAreaWithoutUnit(mention))) {
+      return [];
+    }
+    const labelUnit = /m2|平方/.test(label?.text ?? '') ? 'm2' : '';
+    // Homes have fewer than 1,000 ping, so a comma before one or two digits is a misread decimal point.
+    const value = getParsedValue(parseArea(numeral.replace(/,(?=\d{1,2}$)/, '.') + (unit ?? labelUnit)));
+    return value === null ? [] : [{mention, value, label}];
+  });
+}
+
+/** `isConfirmed` tells whether the price equals a stated price per ping times the area. */
+export function extractAreas(
+  areas: readonly Area[],
+  isConfirmed: (areaPing: number) => boolean,
+): Pick<ListingFields, 'areaPing' | 'interiorAreaPing' | 'parkingAreaPing'> {
+  const totalCandidates = areas.flatMap((area) => {
+    const score = scoreTotalArea(area);
+    return score === null ? [] : [{value: area.value, score: score + (isConfirmed(area.value) ? SCORES.confirmed : 0)}];
+  });
+  const areaPing = roundArea(selectBestValue(totalCandidates));
+  const maxParkingArea = Math.min(MAX_PARKING_AREA_PING, (areaPing ?? Infinity) * 0.6);
+  const parkingAreaPing = roundArea(
+    findLabeledArea(
+      areas.filter(({value}) => value < maxParkingArea),
+      'parking',
+    ),
+  );
+  const interiorArea = roundArea(calculateInteriorArea(areas));
+  const maxInteriorArea = areaPing === null ? Infinity : round(areaPing - (parkingAreaPing ?? 0), 1);
+  const interiorAreaPing = interiorArea !== null && interiorArea <= maxInteriorArea ? interiorArea : null;
+  return {areaPing, interiorAreaPing, parkingAreaPing};
+}
+
+/** `車位 1` and `陽臺 2` are counts, so the number of a part needs decimals or a label that says 坪 or 面積. */
+function isAreaWithoutUnit({label, text, textAfter}: Mention): boolean {
+  if (label === undefined || !(label.role in TOTAL_SCORES) || !NUMBER_END_PATTERN.test(textAfter)) {
+    return false;
+  }
+  return text.includes('.') || /坪|面積|權狀/.test(label.text);
+}
+
+function scoreTotalArea({mention, label}: Area): number | null {
+  let labelScore = label === undefined ? SCORES.unlabeled : (TOTAL_SCORES[label.role] ?? null);
+  if (label?.isFeature && (label.text.endsWith(' ') || label.role === 'parking')) {
+    labelScore = SCORES.afterFeature;
+  }
+  if (labelScore === null) {
+    return null;
+  }
+  return (
+    labelScore + (isStandalone(mention) ? SCORES.standalone : 0) + (mention.text.includes('.') ? SCORES.decimal : 0)
+  );
+}
+
+/** The interior is the main building plus its ancillary parts, so the main building alone does not give it. */
+function calculateInteriorArea(areas: readonly Area[]): number | null {
+  const mainArea = findLabeledArea(areas, 'mainArea');
+  const ancillaryArea = findLabeledArea(areas, 'ancillaryArea');
+  const statedArea = findLabeledArea(areas, 'interiorArea');
+  const addedArea = ancillaryArea ?? (statedArea === null ? findLabeledArea(areas, 'balconyArea') : null);
+  return mainArea !== null && addedArea !== null ? correctRoundingError(mainArea + addedArea) : statedArea;
+}
+
+function findLabeledArea(areas: readonly Area[], role: LabelRole): number | null {
+  const labeledAreas = areas.filter(({label}) => label?.role === role);
+  return selectBestValue(labeledAreas.map(({value}) => ({value, score: Number.isInteger(value) ? 0 : SCORES.decimal})));
+}
+
+function roundArea(value: number | null): number | null {
+  return isInRange(value, NOTE_RANGES.areaPing) ? round(value, 1) : null;
+}

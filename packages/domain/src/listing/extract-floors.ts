@@ -1,0 +1,102 @@
+import {NOTE_RANGES} from '../notes/note-limits.ts';
+import {parseFloor} from '../text/parse-number.ts';
+import type {AdCell} from './ad-cells.ts';
+import {
+  type Candidate,
+  findMentions,
+  getParsedValue,
+  isInRange,
+  isStandalone,
+  type Mention,
+  selectBestValue,
+} from './candidates.ts';
+import type {ListingFields} from './listing-fields.ts';
+
+type Floors = Pick<ListingFields, 'floor' | 'totalFloors'>;
+
+const COUNT = '(?:\\d{1,3}|[一二三四五六七八九十]{1,3})';
+const LEVEL = `(?:b|地下 ?)?${COUNT}`;
+const UNIT = '(?: ?(?:f(?![a-z])|[樓層]))';
+const NUMBER_START = '(?<![\\d.一二三四五六七八九十])';
+const LEVEL_RANGE = `(${LEVEL})${UNIT}?(?: ?[~\\-+至] ?${LEVEL}${UNIT}?)?`;
+const FLOOR_PAIR_PATTERN = new RegExp(
+  `${NUMBER_START}(?:${LEVEL_RANGE}|整棟|全棟|頂[樓層]?加蓋?|頂樓)` +
+    `(?: ?/ ?| ?[/(,]? ?(?:總?共|總樓[層高]|總):? ?)(${COUNT})(?![\\d.]| ?[房坪年萬]|,\\d{3})${UNIT}?`,
+  'g',
+);
+const SINGLE_FLOOR_PATTERN = new RegExp(`${NUMBER_START}${LEVEL_RANGE}(?![\\d.](?<![f樓層].))`, 'g');
+const UNIT_PATTERN = /[f樓層棟]/;
+
+// Floors of parking spaces and shared facilities, heights of buildings, and phrases such as 一層兩戶.
+const OTHER_FLOOR_PREFIX_PATTERN = /(?:[a-z非近]|平面|機械|坡平|車位?[ :]?)$/;
+const OTHER_FLOOR_SUFFIX_PATTERN =
+  /^(?:[有為是設高半中內]|以[上下]|即|就| ?(?:平面|機械|坡|平車|停?車|機車)|透天|別墅|建築|大廳|門廳|垃圾|管理|曬衣|洗衣|健身|[\d一兩二三四]{1,2}戶)/;
+const NUMBER_END_PATTERN = /^(?:$|[ ,|(;)/](?![米m坪年萬]))/;
+const ROOFTOP_PATTERN = /頂[樓層]?加蓋|頂加/g;
+
+export function extractFloors(cells: readonly AdCell[]): Floors {
+  const singleMentions = findMentions(cells, SINGLE_FLOOR_PATTERN).filter(isFloorNumber);
+  const {floor, totalFloors} = selectBestValue(
+    findMentions(cells, FLOOR_PAIR_PATTERN).flatMap(createPairCandidate),
+  ) ?? {
+    floor: selectSingleFloor(singleMentions.filter((mention) => !isTotalFloors(mention))),
+    totalFloors: parseLevel(singleMentions.find(isTotalFloors)?.groups[0]),
+  };
+  const validTotal = isInRange(totalFloors, NOTE_RANGES.totalFloors) ? totalFloors : null;
+  const isFloorValid = isInRange(floor, NOTE_RANGES.floor) && floor !== 0 && floor <= (validTotal ?? Infinity);
+  return {floor: isFloorValid ? floor : null, totalFloors: validTotal};
+}
+
+/** A home sold together with an addition (含頂加) is not itself one, so that wording gives null. */
+export function extractIsRooftopAddition(cells: readonly AdCell[]): boolean | null {
+  const candidates = findMentions(cells, ROOFTOP_PATTERN)
+    .filter(({textBefore}) => !/(?:[含附送+]|排除)$/.test(textBefore))
+    .map(({textBefore, textAfter}) => {
+      const isDenied =
+        /(?:[非無]|不是|沒有)(?:[\u3400-\u9FFF]{2,3}[、/或及])?$/.test(textBefore) ||
+        /^[ :]{1,2}[否無]/.test(textAfter);
+      return {value: !isDenied, score: /^ ?\//.test(textAfter) ? 1 : 0};
+    });
+  return selectBestValue(candidates);
+}
+
+/** Without a unit or a label, a pair such as 1/8 is a page counter, a date or a score. */
+function createPairCandidate({text, groups, label, phraseLabel}: Mention): Candidate<Floors>[] {
+  const isLabeled = label?.role === 'floor' || label?.role === 'totalFloors';
+  const isParking = phraseLabel?.role === 'parking' && !phraseLabel.isFeature && text.startsWith('b');
+  if (isParking || !(isLabeled || UNIT_PATTERN.test(text))) {
+    return [];
+  }
+  return [{value: {floor: parseLevel(groups[0]), totalFloors: parseLevel(groups[1])}, score: isLabeled ? 1 : 0}];
+}
+
+function isFloorNumber({text, label, textAfter}: Mention): boolean {
+  const isLabeled = label?.role === 'floor' || label?.role === 'totalFloors';
+  return UNIT_PATTERN.test(text) || (isLabeled && NUMBER_END_PATTERN.test(textAfter));
+}
+
+function isTotalFloors({label, textBefore}: Mention): boolean {
+  return label?.role === 'totalFloors' || /(?:共|整棟) ?$/.test(textBefore);
+}
+
+/** Floors without a label count only when the most prominent ones agree. */
+function selectSingleFloor(mentions: readonly Mention[]): number | null {
+  const labeledMention = mentions.find(({label}) => label?.role === 'floor');
+  if (labeledMention !== undefined) {
+    return parseLevel(labeledMention.groups[0]);
+  }
+  const homeMentions = mentions.filter(
+    ({text, textBefore, textAfter, phraseLabel}) =>
+      !/層|^地下|^b/.test(text) &&
+      (phraseLabel?.role !== 'parking' || phraseLabel.isFeature) &&
+      !OTHER_FLOOR_PREFIX_PATTERN.test(textBefore) &&
+      !OTHER_FLOOR_SUFFIX_PATTERN.test(textAfter),
+  );
+  const prominentMentions = homeMentions.some(isStandalone) ? homeMentions.filter(isStandalone) : homeMentions;
+  const [floor = null, ...otherFloors] = new Set(prominentMentions.map(({groups}) => parseLevel(groups[0])));
+  return otherFloors.length === 0 ? floor : null;
+}
+
+function parseLevel(text: string | undefined): number | null {
+  return text === undefined ? null : getParsedValue(parseFloor(text));
+}

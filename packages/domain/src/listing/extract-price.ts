@@ -1,0 +1,145 @@
+import maxBy from 'lodash/maxBy.js';
+import type {DealType} from '../notes/note-enums.ts';
+import {NOTE_RANGES, type NumberRange} from '../notes/note-limits.ts';
+import {TEN_THOUSAND} from '../text/numerals.ts';
+import {type Amount, isPriceRole} from './amounts.ts';
+import {type Candidate, isInRange, isStandalone} from './candidates.ts';
+import {isSameRow, measureGap} from './cell-geometry.ts';
+
+export interface PriceCandidate extends Candidate<number> {
+  dealType: DealType;
+  amount: Amount;
+}
+
+export interface PriceEvidence {
+  /** The deal type that the ad's wording suggests. */
+  wordingDealType: DealType | null;
+  /** Tells whether a price equals a stated price per ping times a stated area. */
+  isConfirmed(price: number): boolean;
+}
+
+const PLAUSIBLE_PRICES: Record<DealType, NumberRange> = {
+  rent: {min: 1500, max: 999_999},
+  buy: {min: 500_000, max: NOTE_RANGES.price.max},
+};
+const MIN_UNLABELED_SALE_PRICE = 1_000_000;
+const UNMARKED_RENT_RANGE = {min: 3000, max: 200_000};
+
+const SCORES = {label: 4, confirmed: 4, fullUnit: 3, currency: 2, largeText: 3, standalone: 1, doubtfulLabel: -2};
+const LARGE_TEXT_SIZE = 1.25;
+const MIN_REDUCED_PRICE_RATIO = 0.7;
+
+/** Lists the amounts that can be the price, in reading order. */
+export function listPriceCandidates(amounts: readonly Amount[], evidence: PriceEvidence): PriceCandidate[] {
+  const prices = amounts.flatMap((amount) => {
+    const price = interpretAmount(amount, evidence);
+    const isPlausible = price !== null && isInRange(price.value, PLAUSIBLE_PRICES[price.dealType]);
+    // A range of sale prices describes a development or a search filter, not one home.
+    return isPlausible && !(amount.isRangeEnd && price.dealType === 'buy') ? [{...price, amount}] : [];
+  });
+  const largestSize = prices.reduce((size, price) => Math.max(size, getTextSize(price)), 0);
+  return prices.map((price) => {
+    const isLargeText = getTextSize(price) >= Math.max(LARGE_TEXT_SIZE, largestSize / LARGE_TEXT_SIZE);
+    const evidenceScore =
+      (isLargeText ? SCORES.largeText : 0) + (evidence.isConfirmed(price.value) ? SCORES.confirmed : 0);
+    return {...price, value: Math.round(price.value), score: scoreNotation(price.amount) + evidenceScore};
+  });
+}
+
+export function selectPrice(
+  candidates: readonly PriceCandidate[],
+  wordingDealType: DealType | null,
+): PriceCandidate | null {
+  const [rent, sale] = (['rent', 'buy'] as const).map((dealType) =>
+    maxBy(
+      candidates.filter((candidate) => candidate.dealType === dealType),
+      'score',
+    ),
+  );
+  const best =
+    rent !== undefined && sale !== undefined ? chooseRentOrSale(rent, sale, wordingDealType) : (rent ?? sale);
+  if (best === undefined) {
+    return null;
+  }
+  return candidates.find((candidate) => candidate.value < best.value && isPriceChange(best, candidate)) ?? best;
+}
+
+/** An earlier and a current price are close in value and stand together. */
+export function isPriceChange(first: PriceCandidate, second: PriceCandidate): boolean {
+  const [firstMention, secondMention] = [first.amount.mention, second.amount.mention];
+  if (Math.min(first.value, second.value) < MIN_REDUCED_PRICE_RATIO * Math.max(first.value, second.value)) {
+    return false;
+  }
+  if (firstMention.cell === secondMention.cell) {
+    return Math.abs(firstMention.start - secondMention.start) <= 24;
+  }
+  const maxGap = isSameRow(firstMention.cell.box, secondMention.cell.box) ? 4 : 1.5;
+  return measureGap(firstMention.cell.box, secondMention.cell.box) <= maxGap;
+}
+
+/** Sale ads often mention a rent or a monthly payment, whereas rental ads seldom mention millions. */
+function chooseRentOrSale(
+  rent: PriceCandidate,
+  sale: PriceCandidate,
+  wordingDealType: DealType | null,
+): PriceCandidate {
+  const isRentLarger = getTextSize(rent) >= LARGE_TEXT_SIZE * getTextSize(sale);
+  const isCurrentTenancy = /目前|現|帶租/.test(rent.amount.mention.textBefore);
+  const isRentLikelier = isRentLarger || (wordingDealType === 'rent' && sale.amount.role === undefined);
+  return isRentLikelier && rent.score >= sale.score && !isCurrentTenancy ? rent : sale;
+}
+
+function interpretAmount(amount: Amount, evidence: PriceEvidence): {dealType: DealType; value: number} | null {
+  const {value, role, mention} = amount;
+  const isAfterOtherPhrase =
+    mention.label === undefined && amount.isMonthly && /^押金/.test(mention.phraseLabel?.text ?? '');
+  if (role !== undefined && !isPriceRole(role) && !mention.label?.isFeature && !isAfterOtherPhrase) {
+    return null;
+  }
+  if (role === 'rentPrice' || amount.isMonthly) {
+    const isFeeOfSale = evidence.wordingDealType === 'buy' && !isPriceRole(role) && value < 2 * UNMARKED_RENT_RANGE.min;
+    return isFeeOfSale ? null : {dealType: 'rent', value};
+  }
+  const hasUnit = amount.hasMultiplier || amount.hasCurrency;
+  if (!hasUnit && !isPriceRole(role) && !isBarePrice(amount, evidence)) {
+    return null;
+  }
+  if (value >= (role === 'salePrice' ? PLAUSIBLE_PRICES.buy.min : MIN_UNLABELED_SALE_PRICE)) {
+    return {dealType: 'buy', value};
+  }
+  const isSale = role === 'salePrice' ? evidence.wordingDealType !== 'rent' : evidence.wordingDealType === 'buy';
+  if (isSale || evidence.isConfirmed(value * TEN_THOUSAND)) {
+    const isWanMissing = !amount.hasMultiplier && !mention.text.includes('元');
+    return isWanMissing ? {dealType: 'buy', value: value * TEN_THOUSAND} : null;
+  }
+  return isInRange(value, UNMARKED_RENT_RANGE) ? {dealType: 'rent', value} : null;
+}
+
+/** A number without a unit or label must look unlike an ID, a year, a counter and the logo of 591. */
+function isBarePrice({mention, value}: Amount, evidence: PriceEvidence): boolean {
+  if (
+    !/^[^\w\u3400-\u9FFF]{0,3}$|萬 ?$/.test(mention.textBefore) ||
+    !/^\D?$|^ ?\(|^ [\d.]{1,6}萬/.test(mention.textAfter)
+  ) {
+    return false;
+  }
+  const isGrouped = /\d[,.]\d{3}$/.test(mention.text);
+  const isRoundRent = value % 100 === 0 && isInRange(value, UNMARKED_RENT_RANGE) && evidence.wordingDealType !== 'buy';
+  const isHeadline = mention.cell.relativeSize >= LARGE_TEXT_SIZE && /^(?!591)\d{3,5}$/.test(mention.text);
+  return isGrouped || isRoundRent || isHeadline || evidence.isConfirmed(value * TEN_THOUSAND);
+}
+
+function scoreNotation({role, mention, isMonthly, hasMultiplier, hasCurrency}: Amount): number {
+  let score = isStandalone(mention) ? SCORES.standalone : 0;
+  if (role !== undefined) {
+    score += isPriceRole(role) && role !== 'earlierPrice' ? SCORES.label : SCORES.doubtfulLabel;
+  }
+  if (isMonthly || hasMultiplier) {
+    return score + SCORES.fullUnit;
+  }
+  return hasCurrency ? score + SCORES.currency : score;
+}
+
+function getTextSize({amount}: {amount: Amount}): number {
+  return amount.mention.cell.relativeSize;
+}

@@ -1,0 +1,111 @@
+/** The words that introduce a value. Where two patterns match at the same index, the earlier role wins. */
+const LABEL_SOURCES = {
+  unitPrice: '單價|單坪|坪單價|均價|每[^\\d\\s]{0,2}坪(?:單價|售價|租金|開價)?',
+  otherAmount:
+    '押金|保證金|訂金|斡旋金?|額外費用|其他費用|(?:水電|[水電雜]|瓦斯|網路|清潔|服務|仲介|垃圾|寵物|停車)費|第四臺|' +
+    '自備款?|頭期款?|首付款?|[月年]付金?|月繳|月供|房貸|貸款|可貸|本息|租補後?|(?:租金|租屋)?補[貼助]後?(?:租金)?|預算|' +
+    '成交(?:總價|行情|紀錄)?|實價(?:登錄)?|實登|行情|估價|鑑價|收租|月收|年收|租金收[入益]|[直已下大狂]?降(?!價後|[至到])價?|現省|' +
+    '折扣|耗資|斥資|[增契]值?稅|獎金',
+  earlierPrice: '原(?:[售開總]?價|租金?)',
+  managementFee: '管理費|管費',
+  parking: '停?車位(?:售價|租金|費|資料|類型|型式|樓層|編號)?|車庫',
+  salePrice: '(?:委託|銷售|房屋)?[總售開]價金?|委託價|售金|[特底賣]價|(?<![預銷])售',
+  rentPrice: '月租金?|租金|房租|(?<![\\u3400-\\u9FFF])租(?![\\u3400-\\u9FFF])',
+  price: '價格|價錢|[現房]價|金額|price',
+  interiorArea: '主(?:建物?)? ?[+十加含及&]? ?(?:陽臺?|附屬?(?:建物)?)|室內(?:實坪|使用)?|實坪',
+  mainArea: '主建物?|(?<![\\u3400-\\u9FFF])主(?= ?\\d)',
+  ancillaryArea: '附屬(?:建物)?|附建',
+  balconyArea: '陽臺',
+  usableArea: '(?:可|實際)?使用(?=坪|面積| ?約?\\d)',
+  otherArea:
+    '公設比?|公共設施|共[有用同](?:使用)?(?:部[分份])?|[大小]公(?![寓園])|土地(?:持[分份])?|地坪|持分|[基占佔建農]地|' +
+    '(?<![\\u3400-\\u9FFF])地(?= ?\\d)|雨遮|[露花平]臺|騎樓|庭院|中庭|增建|夾層|客廳|主臥|地下室',
+  totalArea: '權狀|總建坪?|建坪|(?:建物|產權)?登記|總(?=坪|面積)|(?<![\\u3400-\\u9FFF])建(?![\\u3400-\\u9FFF])',
+  area: '建物(?=總?[坪面]|[ :]{0,2}\\d|$)|坪數|面積',
+  totalFloors: '總樓[層高]?數?|總層數|樓高|層數|地上(?:樓?層數?)?',
+  floor: '(?:所在|出租|出售)?樓[層別](?: ?/ ?(?:總?樓[高層]數?))?|層次',
+  age: '[屋房樓]齡|屋[齒令](?= ?:? ?\\d|$)',
+  duration: '租期|[租合簽]約|短租|最短|至少|年限|保固|寬限期?|年資|經驗',
+  rooms: '格局|房型|房/廳/衛',
+  agencyAddress: '(?:公司|門市|店[家頭面]?|營業|服務|聯絡|通訊)地址|店址|接待(?:中心|會館)',
+  homeAddress: '(?:物件|房屋|建物|標的|案件|租屋|出租)(?:地[址點]|位置|[座坐]落)|門牌(?:地址)?|[座坐]落',
+  address: '地址|住址|地點|位置|路段|地區|區域|行政區',
+};
+
+export type LabelRole = keyof typeof LABEL_SOURCES;
+
+export interface Label {
+  role: LabelRole;
+  /** The label with the qualifiers and punctuation that follow it; its value starts at `end`. */
+  text: string;
+  start: number;
+  end: number;
+  /** The word names something that the home includes, as in 含車位, so the next number may not be its value. */
+  isFeature: boolean;
+}
+
+const LABEL_ROLES = Object.keys(LABEL_SOURCES) as LabelRole[];
+const LABEL_NOUN = '(?:登記|權狀)?總?(?:坪數|面積|坪|價[格位]?|金額|試算|用(?!途))?';
+const LABEL_FILLER =
+  '\\([^()\\d]{0,12}\\)|\\(m2\\)|不?含(?:車位?|公設|管理費|管)|坡道|[升昇]降|平面|機械|式|車位|另[計租售購加]|' +
+  '[ :】\\])」>=]|-(?!\\d)|大?約|為|每個?月|/月|合?計|僅|只要|最高';
+const LABEL_PATTERN = new RegExp(
+  `(?:(${Object.values(LABEL_SOURCES).join(')|(')}))${LABEL_NOUN}(?:${LABEL_FILLER}){0,12}`,
+  'g',
+);
+
+const FEATURE_ROLES: readonly LabelRole[] = ['parking', 'managementFee', 'balconyArea', 'otherArea', 'otherAmount'];
+const FEATURE_PREFIX_PATTERN = /(?:[含有附包免無帶配送房廳衛大雙低可+]|獨立|平面|機械|坡平)$/;
+
+export function findLabels(text: string): Label[] {
+  return [...text.matchAll(LABEL_PATTERN)].flatMap((match) => {
+    const role = LABEL_ROLES.find((_role, index) => match[index + 1] !== undefined);
+    if (role === undefined) {
+      return [];
+    }
+    const start = match.index;
+    const precedingText = text.slice(Math.max(0, start - 2), start);
+    const isFeature =
+      FEATURE_ROLES.includes(role) && FEATURE_PREFIX_PATTERN.test(precedingText) && !match[0].includes(':');
+    return [{role, text: match[0], start, end: start + match[0].length, isFeature}];
+  });
+}
+
+const AMOUNT_VALUE_PATTERN = /^[^\d]{0,8}\d[\d,.]{0,14} ?(?:[萬億元k(]|\/月|$)|^無$/;
+const AREA_VALUE_PATTERN = /^[共約 ]{0,3}\d[\d,.]{0,9} ?(?:坪|m2|平方|\(|$)/;
+const FLOOR_VALUE_PATTERN = /^(?:[第共b]|地[上下])? ?[\d一二三四五六七八九十]{1,3} ?(?:[f樓層/~-]|$)|^(?:整棟|頂)/;
+const DURATION_VALUE_PATTERN = /^約? ?[\d.一二兩三四五六七八九十半]{1,5} ?(?:年|個月|$)|^(?:未滿|預售|新成屋)/;
+const ADDRESS_VALUE_PATTERN = /^.{1,12}[市縣區鄉鎮路街道]/;
+
+/** Tells whether `text` has the form of a value of the role, which keeps a blank cell's label from its neighbors. */
+export function isValueOfRole(text: string, role: LabelRole): boolean {
+  switch (role) {
+    case 'parking':
+      return (
+        AMOUNT_VALUE_PATTERN.test(text) || /^(?:坡道|[升昇]降|平面|機械|b\d)/.test(text) || isValueOfRole(text, 'area')
+      );
+    case 'otherAmount':
+      return AMOUNT_VALUE_PATTERN.test(text) || DURATION_VALUE_PATTERN.test(text);
+    case 'unitPrice':
+    case 'earlierPrice':
+    case 'managementFee':
+    case 'salePrice':
+    case 'rentPrice':
+    case 'price':
+      return AMOUNT_VALUE_PATTERN.test(text);
+    case 'floor':
+    case 'totalFloors':
+      return FLOOR_VALUE_PATTERN.test(text);
+    case 'age':
+    case 'duration':
+      return DURATION_VALUE_PATTERN.test(text);
+    case 'rooms':
+      return /^\d ?[房/]/.test(text);
+    case 'agencyAddress':
+    case 'homeAddress':
+    case 'address':
+      return ADDRESS_VALUE_PATTERN.test(text);
+    default:
+      return AREA_VALUE_PATTERN.test(text);
+  }
+}

@@ -1,7 +1,7 @@
 import type {FastifyRequest, FastifyServerOptions} from 'fastify';
 import {redactError} from './redact-error.ts';
 
-export const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug'] as const;
+export const LOG_LEVELS = ['warn', 'info', 'debug'] as const;
 
 type LoggerOptions = Exclude<FastifyServerOptions['logger'], boolean | undefined>;
 

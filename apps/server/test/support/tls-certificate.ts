@@ -1,0 +1,23 @@
+import {generate} from 'selfsigned';
+
+const DNS_NAME_TYPE = 2;
+const IP_ADDRESS_TYPE = 7;
+
+/** A self-signed certificate for localhost and 127.0.0.1. */
+export async function createTlsCertificate() {
+  const pems = await generate([{name: 'commonName', value: 'localhost'}], {
+    keyType: 'ec',
+    algorithm: 'sha256',
+    extensions: [
+      {name: 'basicConstraints', cA: true},
+      {
+        name: 'subjectAltName',
+        altNames: [
+          {type: DNS_NAME_TYPE, value: 'localhost'},
+          {type: IP_ADDRESS_TYPE, ip: '127.0.0.1'},
+        ],
+      },
+    ],
+  });
+  return {cert: pems.cert, key: pems.private};
+}

@@ -8,7 +8,7 @@ import type {DealType, DecisionStatus, Visibility} from '@viewing-notes/domain/n
 import type {Unsubscribe} from '../platform/device-services.ts';
 import type {ImageLocator} from '../platform/storage-services.ts';
 import type {ApiClient} from './api/api-client.ts';
-import type {Draft, LocalNote, LocalSave, Preferences} from './local-records.ts';
+import type {Draft, LocalNote, LocalSave, Preferences, Rejection} from './local-records.ts';
 
 /** Prices sort ascending and the others descending. Null sorts last. */
 export const NOTE_SORTS = ['newest', 'price', 'score', 'pricePerPing', 'viewedOn'] as const;
@@ -69,11 +69,12 @@ export interface SaveStore {
   getSave(noteId: string): LocalSave | null;
   /** `note` is null for the user's own note. */
   addSave(noteId: string, note: PublicNote | null): void;
-  setMemo(noteId: string, memo: string): void;
+  /** `baseMemo` is the memo when editing began. Changes that sync applied since are merged in. */
+  setMemo(noteId: string, memo: string, baseMemo?: string): void;
   removeSave(noteId: string): void;
   /** Replaces the stored copy of a saved note with a fetched one, or with null after a 404. Ignores unsaved notes. */
   refreshSavedNote(noteId: string, note: PublicNote | null): void;
-  /** Reports each new save that the server refused. It is rolled back, unless it has a memo to keep. */
+  /** Reports each save or memo that the server refused. A new save is rolled back, unless it has a memo to keep. */
   subscribeToRejections(onRejection: (code: ErrorCode) => void): Unsubscribe;
 }
 
@@ -82,6 +83,8 @@ export interface SettingsStore {
   getProfile(): Profile;
   /** Applies at once and goes through the outbox. */
   updateProfile(update: ProfileUpdate): void;
+  /** Why the server refused the last edit of `field`, which `getProfile` then no longer includes. */
+  getProfileRejection(field: keyof ProfileUpdate): Rejection | null;
   getPreferences(): Preferences;
   updatePreferences(update: Partial<Preferences>): void;
   /** The last fetched config, or the bundled defaults. */
@@ -93,6 +96,7 @@ export interface SettingsStore {
 /** Keeps API responses for offline use, such as the last Explore page. The oldest entries are evicted. */
 export interface ResponseCache {
   getResponse<Value>(key: string): Value | undefined;
+  /** Never throws: a response that cannot be stored is not cached. */
   setResponse(key: string, value: unknown): void;
 }
 
@@ -104,8 +108,13 @@ export interface SyncStatus {
 }
 
 export interface SyncController {
-  /** Pushes the outbox and pulls changes. Never rejects. Local writes and reconnection call it themselves. */
+  /**
+   * Pushes the outbox and pulls changes; photo transfers continue after it resolves. Never rejects. Opening the
+   * account, local writes and reconnection call it themselves.
+   */
   syncNow(): Promise<void>;
+  /** Resolves when no sync or photo transfer is running. It does not wait for a scheduled retry. */
+  waitUntilIdle(): Promise<void>;
   getStatus(): SyncStatus;
 }
 

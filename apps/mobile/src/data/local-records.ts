@@ -54,6 +54,8 @@ export interface LocalSave {
   note: PublicNote | null;
   isOwnNote: boolean;
   isPending: boolean;
+  /** Why the memo is only on this device: its note is gone, or the merged text exceeds MAX_MEMO_LENGTH. */
+  rejection: Rejection | null;
 }
 
 /** Settings that stay on the device. */

@@ -1,0 +1,28 @@
+import type {Visibility} from '@viewing-notes/domain/notes/note-enums';
+import {createId} from '../create-id.ts';
+import type {Database} from '../database/database.ts';
+import {deleteEntries, findEntry, insertEntry} from '../outbox/outbox-rows.ts';
+import {getChosenVisibility, mayExistOnServer, type NoteRecord} from './note-rows.ts';
+
+export function enqueueVisibility(database: Database, note: NoteRecord, visibility: Visibility): void {
+  if (visibility === 'private') {
+    enqueueUnpublish(database, note);
+  } else if (getChosenVisibility(database, note) === 'private') {
+    const baseVisibilityRevision = note.serverState.visibilityRevision;
+    deleteEntries(database, note.id, ['publish']);
+    insertEntry(database, note.id, 'publish', {baseVisibilityRevision, isSent: false});
+  }
+}
+
+/** Also applies to a note that is private here, because another device may have published it. */
+function enqueueUnpublish(database: Database, note: NoteRecord): void {
+  const mayBePublic =
+    note.serverState.visibility === 'public' ||
+    findEntry(database, note.id, 'publish')?.data.isSent === true ||
+    findEntry(database, note.id, 'unpublish')?.data.mayBePublic === true;
+  deleteEntries(database, note.id, ['publish', 'unpublish']);
+  if (mayExistOnServer(database, note)) {
+    const baseVisibilityRevision = note.serverState.visibilityRevision;
+    insertEntry(database, note.id, 'unpublish', {baseVisibilityRevision, mutationId: createId(), mayBePublic});
+  }
+}

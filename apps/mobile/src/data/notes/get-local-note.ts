@@ -1,0 +1,36 @@
+import type {PhotoReference} from '@viewing-notes/domain/notes/note-content';
+import pick from 'lodash/pick.js';
+import type {Database} from '../database/database.ts';
+import type {LocalNote, LocalPhoto} from '../local-records.ts';
+import type {OutboxEntry} from '../outbox/outbox-entry.ts';
+import {listEntries} from '../outbox/outbox-rows.ts';
+import {getChosenVisibility, NOTE_ENTRY_KINDS, readNote, type NoteRecord} from './note-rows.ts';
+
+export function getLocalNote(database: Database, noteId: string): LocalNote | null {
+  const note = readNote(database, noteId);
+  if (!note) {
+    return null;
+  }
+  const entries = listEntries(database, noteId, NOTE_ENTRY_KINDS);
+  const visibility = getChosenVisibility(database, note);
+  return {
+    id: noteId,
+    createdAt: note.createdAt,
+    content: note.content,
+    photos: note.content.photos.map((photo) => toLocalPhoto(photo, note, entries)),
+    visibility,
+    isStillPublic:
+      visibility === 'private' && entries.some((entry) => entry.kind === 'unpublish' && entry.data.mayBePublic),
+    isPending: entries.some(({rejection}) => rejection === null),
+    rejection: entries.find(({kind, rejection}) => kind !== 'upload' && rejection !== null)?.rejection ?? null,
+    ...pick(note.serverState, 'hidden', 'likeCount', 'saveCount', 'commentCount', 'unreadCommentCount'),
+  };
+}
+
+function toLocalPhoto(photo: PhotoReference, note: NoteRecord, entries: OutboxEntry[]): LocalPhoto {
+  if (note.serverState.uploadedPhotoIds.includes(photo.id)) {
+    return {...photo, uploadState: 'uploaded', failureCode: null};
+  }
+  const rejection = entries.find((entry) => entry.kind === 'upload' && entry.data.photoId === photo.id)?.rejection;
+  return {...photo, uploadState: rejection ? 'failed' : 'pending', failureCode: rejection?.code ?? null};
+}

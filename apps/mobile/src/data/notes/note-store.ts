@@ -1,0 +1,64 @@
+import type {NoteStore} from '../account.ts';
+import type {AccountContext} from '../account-context.ts';
+import type {Database} from '../database/database.ts';
+import {deleteDraft} from '../drafts/draft-rows.ts';
+import {deleteEntries, deleteEntry, findEntry, insertEntry, updateEntry} from '../outbox/outbox-rows.ts';
+import {deleteSaveRow} from '../saves/save-rows.ts';
+import {enqueueVisibility} from './enqueue-visibility.ts';
+import {getLocalNote} from './get-local-note.ts';
+import {deleteNoteRows, mayExistOnServer, readNote, writeNote} from './note-rows.ts';
+import {listAllNoteIds, listCities, listNoteIds} from './note-summary-rows.ts';
+import {saveNote} from './save-note.ts';
+
+export function createNoteStore({database, photoFiles}: AccountContext, requestSync: () => void): NoteStore {
+  function commitNoteChange<Result>(noteId: string, applyChange: () => Result): Result {
+    const previousPhotos = readNote(database, noteId)?.content.photos ?? [];
+    const result = database.runTransaction(applyChange);
+    void photoFiles.deleteUnlistedPhotos(previousPhotos.map(({id}) => id));
+    requestSync();
+    return result;
+  }
+
+  return {
+    listNoteIds: (query, limit) => listNoteIds(database, query, limit),
+    listAllNotes: () => listAllNoteIds(database).flatMap((noteId) => getLocalNote(database, noteId) ?? []),
+    listCities: () => listCities(database),
+    getNote: (noteId) => getLocalNote(database, noteId),
+    saveNote: (save) => commitNoteChange(save.noteId, () => saveNote(database, save)),
+    setVisibility: (noteId, visibility) =>
+      commitNoteChange(noteId, () => {
+        const note = readNote(database, noteId);
+        if (note) {
+          enqueueVisibility(database, note, visibility);
+          writeNote(database, note);
+        }
+      }),
+    deleteNote: (noteId) => commitNoteChange(noteId, () => deleteNote(database, noteId)),
+    retryNote: (noteId) => commitNoteChange(noteId, () => clearRejections(database, noteId)),
+  };
+}
+
+function deleteNote(database: Database, noteId: string): void {
+  const note = readNote(database, noteId);
+  if (!note) {
+    return;
+  }
+  if (mayExistOnServer(database, note)) {
+    insertEntry(database, noteId, 'deletion', null);
+  }
+  deleteNoteRows(database, noteId);
+  deleteDraft(database, noteId);
+  deleteSaveRow(database, noteId);
+  deleteEntries(database, noteId, ['save', 'save_removal']);
+}
+
+function clearRejections(database: Database, noteId: string): void {
+  const contentEntry = findEntry(database, noteId, 'content');
+  if (contentEntry) {
+    updateEntry(database, {...contentEntry, rejection: null});
+  }
+  const publishEntry = findEntry(database, noteId, 'publish');
+  if (publishEntry?.rejection) {
+    deleteEntry(database, publishEntry.id);
+  }
+}

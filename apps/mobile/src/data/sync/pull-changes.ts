@@ -1,0 +1,70 @@
+import {changesPageSchema, type Change} from '@viewing-notes/domain/api/changes';
+import type {OwnNote} from '@viewing-notes/domain/api/notes';
+import type {Save} from '@viewing-notes/domain/api/saves';
+import type {AccountContext} from '../account-context.ts';
+import type {Database} from '../database/database.ts';
+import {INITIAL_SERVER_STATE, readNote, writeNote} from '../notes/note-rows.ts';
+import {findEntry} from '../outbox/outbox-rows.ts';
+import {deleteSaveRow, readSave, writeSave} from '../saves/save-rows.ts';
+import {readSetting, writeSetting} from '../settings/setting-rows.ts';
+import {applyNoteTombstone, toNoteContent, toServerState} from './apply-server-note.ts';
+
+/** A full page is several hundred kilobytes, which a weak connection cannot deliver within the default timeout. */
+export const PULL_TIMEOUT_MS = 60_000;
+
+/** Each page is committed together with its cursor, so an interrupted pull resumes without a gap. */
+export async function pullChanges({database, http}: AccountContext): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    const cursor = readSetting(database, 'changeCursor');
+    const page = await http.requestJson(
+      {method: 'GET', path: '/v1/me/changes', query: {cursor}, timeoutMs: PULL_TIMEOUT_MS},
+      changesPageSchema,
+    );
+    if (page.nextCursor !== cursor) {
+      database.runTransaction(() => {
+        page.items.forEach((change) => applyChange(database, change));
+        writeSetting(database, 'changeCursor', page.nextCursor);
+      });
+    }
+    hasMore = page.hasMore;
+  }
+}
+
+/** A pull never overwrites or merges a pending edit. The response to that edit's push does the merging. */
+function applyChange(database: Database, change: Change): void {
+  switch (change.type) {
+    case 'note':
+      return change.note ? applyNote(database, change.note) : applyNoteTombstone(database, change.noteId);
+    case 'save':
+      return applySave(database, change.noteId, change.save);
+    case 'user':
+      return writeSetting(database, 'user', change.user);
+  }
+}
+
+function applyNote(database: Database, serverNote: OwnNote): void {
+  if (findEntry(database, serverNote.id, 'deletion')) {
+    return;
+  }
+  const note = readNote(database, serverNote.id);
+  writeNote(database, {
+    id: serverNote.id,
+    // A note recorded offline keeps the time of its recording, so that My Notes does not reorder while it syncs.
+    createdAt: note?.createdAt ?? serverNote.createdAt,
+    content: note && findEntry(database, note.id, 'content') ? note.content : toNoteContent(serverNote),
+    serverState: toServerState(serverNote, note?.serverState ?? INITIAL_SERVER_STATE),
+  });
+}
+
+function applySave(database: Database, noteId: string, serverSave: Save | null): void {
+  if (findEntry(database, noteId, 'save_removal')) {
+    return;
+  }
+  const editedSave = findEntry(database, noteId, 'save') && readSave(database, noteId);
+  if (serverSave) {
+    writeSave(database, {...serverSave, memo: (editedSave ?? serverSave).memo});
+  } else if (!editedSave) {
+    deleteSaveRow(database, noteId);
+  }
+}

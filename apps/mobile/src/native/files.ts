@@ -1,0 +1,24 @@
+import {Directory, File, Paths} from 'expo-file-system';
+import type {FileService} from '../platform/storage-services.ts';
+import {createDirectory, deleteIfExists, replaceFile} from './file-system.ts';
+
+export function createFileService(): FileService {
+  const rootDirectory = new Directory(Paths.document, 'files');
+  return {
+    getFileUri: (relativePath) => new File(rootDirectory, relativePath).uri,
+    readFile: async (uri) => new File(uri).bytes(),
+    writeFile: async (relativePath, content) => replaceFile(new File(rootDirectory, relativePath), content),
+    async copyFile(sourceUri, relativePath) {
+      const destination = new File(rootDirectory, relativePath);
+      createDirectory(destination.parentDirectory);
+      await new File(sourceUri).copy(destination, {overwrite: true});
+    },
+    async listFileNames(relativePath) {
+      const directory = new Directory(rootDirectory, relativePath);
+      const entries = directory.exists ? directory.list() : [];
+      return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+    },
+    deleteFile: async (relativePath) => deleteIfExists(new File(rootDirectory, relativePath)),
+    deleteDirectory: async (relativePath) => deleteIfExists(new Directory(rootDirectory, relativePath)),
+  };
+}

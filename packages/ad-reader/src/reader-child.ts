@@ -1,0 +1,31 @@
+// Entry point of the process that process-reader.ts forks. Usage: reader-child.ts OPEN_DATA_DIRECTORY
+// Only the IPC channel keeps this process alive, so it exits when its parent does, however the parent ends.
+import {readFile} from 'node:fs/promises';
+import {constants, getPriority, setPriority} from 'node:os';
+import {InvalidImageError} from './image/inspect-image.ts';
+import {loadListingReader} from './listing-reader.ts';
+import type {ReadRequest, ReadResponse} from './reader-messages.ts';
+
+// A higher value is a lower priority. An unprivileged process cannot raise the priority that it inherited.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+
+const readerPromise = loadListingReader({openDataDirectory: process.argv[2]!});
+
+async function handleRequest({imagePath}: ReadRequest): Promise<ReadResponse> {
+  const readListing = await readerPromise;
+  try {
+    return {fields: await readListing(await readFile(imagePath))};
+  } catch (error) {
+    return {
+      errorMessage: (error as Error).message,
+      imageErrorCode: error instanceof InvalidImageError ? error.code : null,
+    };
+  }
+}
+
+process.on('message', async (request: ReadRequest) => {
+  const response = await handleRequest(request);
+  if (process.connected) {
+    process.send!(response);
+  }
+});

@@ -72,6 +72,8 @@ export const noteWriteSchema = noteContentSchema.safeExtend(mutationShape);
 export const visibilityWriteSchema = z.object({
   visibility: z.enum(VISIBILITIES),
   baseVisibilityRevision: revisionSchema,
+  /** Without it, a replayed switch to private applies again and reverses a later switch to public. */
+  mutationId: idSchema.optional(),
 });
 
 /** The 409 response of both note writes. */

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {regionNameSchema} from '../notes/note-content.ts';
 import {BUILDING_TYPES, DEAL_TYPES, RENTAL_TYPES} from '../notes/note-enums.ts';
 import {NOTE_MAX_LENGTHS, NOTE_RANGES, type NumberRange} from '../notes/note-limits.ts';
+import {PARKING_BASES} from '../prices/price-basis.ts';
 import {createOptionalTextSchema} from '../validation/text-schemas.ts';
 
 /** With fewer comparable transactions, the statistics are null and the app hides the section. */
@@ -16,17 +17,26 @@ export const priceReferenceQuerySchema = z.object({
   dealType: z.enum(DEAL_TYPES),
   city: regionNameSchema.pipe(z.string()),
   district: regionNameSchema.pipe(z.string()),
+  /** With its section, if any: 羅斯福路三段. */
   road: createOptionalTextSchema(NOTE_MAX_LENGTHS.address),
+  /** A lane of `road`: 283巷. */
+  lane: createOptionalTextSchema(NOTE_MAX_LENGTHS.address),
   buildingType: z.enum(BUILDING_TYPES).optional(),
   rentalType: z.enum(RENTAL_TYPES).optional(),
   buildingAgeYears: createQueryNumberSchema(NOTE_RANGES.buildingAgeYears),
+  /** On the basis that `parkingBasis` names. */
   areaPing: createQueryNumberSchema(NOTE_RANGES.areaPing),
+  floor: createQueryNumberSchema(NOTE_RANGES.floor),
+  totalFloors: createQueryNumberSchema(NOTE_RANGES.totalFloors),
+  /** Applies to sales, and defaults to `excluded`. Rents are compared as agreed. */
+  parkingBasis: z.enum(PARKING_BASES).optional(),
 });
 
 const comparableTransactionSchema = z.object({
   id: z.string(),
   transactedOn: z.iso.date(),
   address: z.string(),
+  /** `price` and `areaPing` include any parking space; `pricePerPing` does not if `isParkingDeducted`. */
   price: z.number(),
   areaPing: z.number(),
   pricePerPing: z.number(),
@@ -38,7 +48,7 @@ const comparableTransactionSchema = z.object({
   rentalType: z.enum(RENTAL_TYPES).nullable(),
 });
 
-/** Prices per ping are in TWD. */
+/** Prices per ping are in TWD. The statistics describe exactly `transactions`, which is ordered most similar first. */
 export const priceReferenceSchema = z.object({
   transactionCount: z.number().int(),
   medianPricePerPing: z.number().nullable(),

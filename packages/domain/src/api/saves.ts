@@ -20,6 +20,9 @@ export const saveSchema = z.object({
 /** Body of PUT /v1/notes/:noteId/save. */
 export const saveWriteSchema = z.object({...mutationShape, memo: memoSchema.default('')});
 
+/** Query of DELETE /v1/notes/:noteId/save. With `mutationId`, a replay cannot remove a later save. */
+export const saveRemovalSchema = z.object({mutationId: idSchema.optional()});
+
 /** The 409 response of a save write. `save` is null when another device removed the save. */
 export const saveConflictSchema = errorResponseSchema.extend({save: saveSchema.nullable()});
 

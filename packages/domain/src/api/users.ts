@@ -11,6 +11,8 @@ const MAX_CREDENTIAL_LENGTH = 8192;
 
 export const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH).min(1);
 
+export const userParamsSchema = z.object({userId: idSchema});
+
 /** A path relative to the API's base URL. It changes with each upload and requires a session. */
 const avatarUrlSchema = z.string().nullable();
 

@@ -1,0 +1,32 @@
+import rateLimit, {normalizeIP} from '@fastify/rate-limit';
+import type {App} from './app-type.ts';
+import {HttpError} from './http-error.ts';
+
+const TRACKED_CALLER_COUNT = 50_000;
+
+/**
+ * Requests per user and replica; per IP address on routes without a session. A route that names a limit in
+ * `config.rateLimit` has its own counter, and all other routes share `default`.
+ */
+export const RATE_LIMITS = {
+  default: {max: 3000, timeWindow: '1 minute'},
+  photoDownload: {max: 6000, timeWindow: '1 minute'},
+  photoUpload: {max: 1000, timeWindow: '10 minutes'},
+  // Mobile carriers put many subscribers behind one address.
+  signIn: {max: 300, timeWindow: '1 minute'},
+  comment: {max: 60, timeWindow: '1 minute'},
+  report: {max: 60, timeWindow: '10 minutes'},
+  block: {max: 120, timeWindow: '10 minutes'},
+  profileUpdate: {max: 60, timeWindow: '1 minute'},
+  import: {max: 120, timeWindow: '10 minutes'},
+};
+
+export async function registerRateLimits(app: App): Promise<void> {
+  await app.register(rateLimit, {
+    ...RATE_LIMITS.default,
+    cache: TRACKED_CALLER_COUNT,
+    keyGenerator: (request) => request.userId || normalizeIP(request.ip),
+    errorResponseBuilder: (_request, {max, after}) =>
+      new HttpError('rate_limited', `The limit of ${max} requests is exceeded; retry in ${after}`),
+  });
+}

@@ -1,0 +1,41 @@
+import {feedPageSchema, type FeedQuery, feedQuerySchema, type FeedSort} from '@viewing-notes/domain/api/feed';
+import type {PublicNote} from '@viewing-notes/domain/api/notes';
+import {searchDistricts} from '@viewing-notes/domain/geography/district-search';
+import type {Services} from '../../dependencies.ts';
+import type {App} from '../../http/app-type.ts';
+import {buildPage, parseCursor} from '../../http/pagination.ts';
+import {toComplexKey} from '../notes/note-columns.ts';
+import {createFeedQuery, type FeedSelection} from './feed-query.ts';
+
+export function registerFeedRoutes(app: App, {database}: Services): void {
+  const queryFeed = createFeedQuery(database);
+
+  app.get(
+    '/v1/feed',
+    {schema: {summary: 'List public notes', querystring: feedQuerySchema, response: {200: feedPageSchema}}},
+    async ({userId, query}) => {
+      const rows = await queryFeed({
+        viewerId: userId,
+        sort: query.sort,
+        limit: query.limit,
+        ...resolveArea(query),
+        dealType: query.dealType || null,
+        complexKey: toComplexKey(query.complexName),
+        after: parseCursor(query.cursor),
+      });
+      const pageRows = rows.map(({note}) => ({item: note, id: note.id, sortKey: getSortKey(note, query.sort)}));
+      return buildPage(pageRows, query.limit);
+    },
+  );
+}
+
+function resolveArea({city, district}: FeedQuery): Pick<FeedSelection, 'city' | 'districts'> {
+  if (district === null) {
+    return {city, districts: null};
+  }
+  return {city: null, districts: searchDistricts(district).filter((key) => city === null || key.city === city)};
+}
+
+function getSortKey(note: PublicNote, sort: FeedSort): number {
+  return sort === 'popular' ? note.popularity : Date.parse(note.publishedAt ?? '');
+}

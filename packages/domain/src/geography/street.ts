@@ -8,25 +8,31 @@ export interface Street {
 }
 
 const HAN = '[\\u3400-\\u9FFF]';
+const NUMERAL = '[零〇一二兩三四五六七八九十廿卅百千]';
 const ORDINAL = '(?:[一二三四五六七八九十]{1,3}|[1-9]\\d?)';
 const DIRECTION = '[東西南北中]';
 
 // A number before 路口 or 巷子 is a house number followed by directions.
 const NOT_DIRECTIONS = '(?![口邊旁底尾角衝沖燈上子內裡弄道])';
-const NUMBERED_ROAD_ENDING = `${DIRECTION}?${ORDINAL}${DIRECTION}?[路街]${NOT_DIRECTIONS}`;
-const NAMED_LANE_ENDING = `(?<![零〇一二三四五六七八九十百千靜小暗死])巷${NOT_DIRECTIONS}`;
-// The stem has at most three characters, so that a person's name or a number cannot pass as a part of the road.
-const ROAD_STEM = `(?:(?![號号樓之弄巷段路街的])${HAN}){1,3}?`;
-const ROAD = `${ROAD_STEM}(?:園區|工業區?)?(?:${NUMBERED_ROAD_ENDING}|${DIRECTION}?(?:大道|路|街)|${NAMED_LANE_ENDING})`;
+const NUMBERED_ENDING = `${DIRECTION}?${ORDINAL}${DIRECTION}?[路街]${NOT_DIRECTIONS}`;
+const PLAIN_ENDING = `${DIRECTION}?(?:大道|(?<!${NUMERAL})[路街])`;
+const NAMED_LANE_ENDING = `(?<!${NUMERAL}|[靜小暗死])巷${NOT_DIRECTIONS}`;
+const ENDING = `(?:園區|工業區?|山莊|新[村城]|站前|公園)?(?:${NUMBERED_ENDING}|${PLAIN_ENDING}|${NAMED_LANE_ENDING})`;
+// Side streets can be numbered after their road, as in 同源路三街.
+const SIDE_STREET = `(?:(?<=路)[一二三四五六七八九十]{1,2}街${NOT_DIRECTIONS})?`;
+// The stem is short, so that a person's name or a number before the road cannot pass as a part of it.
+const STEM_CHARACTER = `(?:(?![號号樓之弄巷段路街的近靠鄰])${HAN})`;
+const STEM = `(?:${STEM_CHARACTER}[路街]頭?|${STEM_CHARACTER}{1,2}?|(?!${NUMERAL})${STEM_CHARACTER}{3}|路${STEM_CHARACTER})`;
+const ROAD = `${STEM}${ENDING}${SIDE_STREET}`;
 const SECTION = '\\s?([1-9一二三四五六七八九])\\s?段';
-const LANE = `\\s?(\\d{1,4}|[零〇一二三四五六七八九十百千]{1,7})\\s?巷${NOT_DIRECTIONS}`;
+const LANE = `\\s?(\\d{1,4}|${NUMERAL}{1,7})\\s?巷${NOT_DIRECTIONS}`;
 const VILLAGE = `${HAN}{2,3}?[村里](?!${HAN}?${DIRECTION}?${ORDINAL}?[路街巷](?!${HAN}?[路街]))\\s?`;
 const NEIGHBORHOOD = '[\\d一二三四五六七八九十]{1,3}鄰\\s?';
 
 const STREET_PATTERNS = [`${HAN}{2}[村里]\\s?(?=${HAN}{2,6}[路街])`, `(?:${VILLAGE})?(?:${NEIGHBORHOOD})?`].map(
   (prefix) => new RegExp(`^${prefix}(${ROAD})(?:${SECTION})?(?:${LANE})?`),
 );
-const COMMON_NOUN_PATTERN = /(?:網|走|道|線|管|電|迴|面|臨|大馬|^馬|速公|^鐵)路$|(?:逛|臨|商店|美食|老)街$|防火巷$/;
+const COMMON_NOUN_PATTERN = /(?:[網走臨]|^[道線管電馬鐵]|..道|大馬|速公)路$|(?:[逛臨]|商店|美食)街$|防火巷$/;
 
 /** Parses the Chinese street at the start of normalized text, after an optional village (村, 里) and 鄰. */
 export function parseLeadingStreet(text: string): {street: Street; length: number} | null {

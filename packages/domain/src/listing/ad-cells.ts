@@ -1,5 +1,5 @@
 import {normalizeAdText} from './ad-text.ts';
-import {type Direction, findNeighbor, isSameColumn, measureGap, sortInReadingOrder} from './cell-geometry.ts';
+import {findNeighbor, isSameColumn, measureGap, sortInReadingOrder} from './cell-geometry.ts';
 import {findLabels, isValueOfRole, type Label} from './labels.ts';
 import type {TextBox, TextLine} from './listing-fields.ts';
 
@@ -24,6 +24,7 @@ const MAX_UNIT_GAP = 8;
 const MAX_ADJACENT_VALUE_GAP = 5;
 const MAX_STACKED_VALUE_GAP = 2;
 const MAX_ROW_VALUE_GAP = 40;
+const GAP_TOLERANCE = 0.3;
 
 /** A cell that matches the first pattern continues in a cell to its right that matches the second. */
 const CONTINUATIONS: readonly (readonly [RegExp, RegExp])[] = [
@@ -102,17 +103,19 @@ function findContinuation(fragments: Fragment[], index: number): Fragment | unde
 /** Moves each label to its value. Every label tries the most usual layout before any label tries the next one. */
 function attachLabels(fragments: Fragment[]): void {
   const pendingLabels = fragments.map(({text}) => findTrailingLabel(text));
-  const layouts = [
-    (index: number) => [findNeighbor(fragments, index, 'right', MAX_ADJACENT_VALUE_GAP)],
-    (index: number) => listStackedNeighbors(fragments, index),
-    (index: number) => [findNeighbor(fragments, index, 'right', MAX_ROW_VALUE_GAP)],
+  const layouts: ((index: number, label: Label) => (Fragment | undefined)[])[] = [
+    (index) => [findNeighbor(fragments, index, 'right', MAX_ADJACENT_VALUE_GAP)],
+    (index, label) => listStackedNeighbors(fragments, index, label),
+    (index) => [findNeighbor(fragments, index, 'right', MAX_ROW_VALUE_GAP)],
   ];
   for (const listNeighbors of layouts) {
     fragments.forEach((fragment, index) => {
       const label = pendingLabels[index];
-      const value =
-        label && listNeighbors(index).find((neighbor) => neighbor && isUnlabeledValue(neighbor.text, label));
-      if (label !== undefined && value !== undefined) {
+      if (label === undefined) {
+        return;
+      }
+      const value = listNeighbors(index, label).find((neighbor) => neighbor && isUnlabeledValue(neighbor.text, label));
+      if (value !== undefined) {
         value.text = `${label.text}:${value.text}`;
         fragment.text = fragment.text.slice(0, -label.text.length).trim();
         pendingLabels[index] = undefined;
@@ -131,20 +134,21 @@ function findTrailingLabel(text: string): Label | undefined {
 }
 
 /** Lists the cells below and above a label. The one above comes first only when it is clearly nearer. */
-function listStackedNeighbors(fragments: Fragment[], index: number): Fragment[] {
-  const box = fragments[index]?.box;
-  const gapPenalties: [Direction, number][] = [
-    ['below', 0],
-    ['above', 0.3],
-  ];
-  return gapPenalties
-    .flatMap(([direction, penalty]) => {
-      const neighbor = findNeighbor(fragments, index, direction, MAX_STACKED_VALUE_GAP);
-      const isStacked = box !== undefined && neighbor !== undefined && isSameColumn(box, neighbor.box);
-      return isStacked ? [{neighbor, gap: measureGap(box, neighbor.box) + penalty}] : [];
-    })
-    .sort((first, second) => first.gap - second.gap)
-    .map(({neighbor}) => neighbor);
+function listStackedNeighbors(fragments: Fragment[], index: number, label: Label): (Fragment | undefined)[] {
+  const {box, text = ''} = fragments[index] ?? {};
+  // In 35坪 權狀, the label belongs to the value in its own cell.
+  if (box === undefined || /\d/.test(text.slice(0, label.start))) {
+    return [];
+  }
+  const [below, above] = (['below', 'above'] as const)
+    .map((direction) => findNeighbor(fragments, index, direction, MAX_STACKED_VALUE_GAP))
+    .map((neighbor) => (neighbor && isSameColumn(box, neighbor.box) ? neighbor : undefined));
+  // The price often stands above the label of a cost whose own value is blank.
+  if (above === undefined || COST_ROLES.includes(label.role)) {
+    return [below];
+  }
+  const isBelowFirst = below !== undefined && measureGap(box, below.box) <= measureGap(box, above.box) + GAP_TOLERANCE;
+  return isBelowFirst ? [below, above] : [above, below];
 }
 
 function isUnlabeledValue(text: string, label: Label): boolean {

@@ -26,14 +26,20 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<![\d,.])(?:09\d{2}[- ]?\d{3}[- ]?\d{3}|\(?0[2-8]\d?\)?[- ]?\d{3,4}[- ]?\d{4})(?!\d)/g, PHONE_NUMBER_MARK],
   // Dates and times of day.
   [/(?<![\d,.])\d{2,4}([/.-])[01]?\d\1[0-3]?\d(?![\d坪房])|(?<![\d,.])[0-2]?\d:[0-5]\d(?![\d,.坪])/g, ' '],
+  // A divider between two items, read as a letter.
+  [/(?<=[坪房衛家區樓寓廈年段路街F]) ?[lI] ?(?=[\d$])(?!\d?,\d{3})/g, '|'],
   // Letters that a recognizer confuses with digits, and spaces that it inserts in numbers.
   [/(?<=\d[\d,.Oo]{0,8})[Oo](?![a-np-z]{2})/g, '0'],
   [/(?<=\d[,.]?)[lI](?=[\d,.坪萬F樓])|(?<![A-Za-z])[lI](?=\d{0,2},\d{3}|F\/)|(?<=\bB|\/)[lI](?=\d?[F/樓])/g, '1'],
   [/(?<=(?<![\d,./])\d{1,3}), (?=\d{3}(?!\d))/g, ','],
   [/(?<=[^\d.]\d|\d\d) ?\. (?=\d{1,3} ?[坪年萬])/g, '.'],
   [/(?<=\d ?)[圷呯抨評秤枰]|(?<=\d\.\d{1,3})平(?![方米面車])/g, '坪'],
+  // An area without a unit that ran into the next item, as in 28.153房 and 28.1510/15樓.
+  [/(?<=\d\.\d{1,2})(?=[1-9]房)|(?<=\d\.\d\d)(?=[1-9]\d?(?:~\d{1,2})?[F樓]?\/\d)/g, ' '],
+  // 建坪 also serves as a unit.
+  [/(?<=\d) ?建坪(?![ :數約]{0,3}\d)/g, '坪(建坪)'],
   // Justified labels, such as 屋 齡 and 管 理 費.
-  [/(?<=(?:^|[^\u3400-\u9FFF])[\u3400-\u9FFF]) (?=[\u3400-\u9FFF](?:$|[^\u3400-\u9FFF]))/g, ''],
+  [/(?<=(?:^|[^\u3400-\u9FFF])(?<!\d ?)[\u3400-\u9FFF]) (?=[\u3400-\u9FFF](?:$|[^\u3400-\u9FFF]))/g, ''],
 ];
 
 /** Returns one line of an ad in lowercase Traditional Chinese, without numbers that never describe a home. */

@@ -2,7 +2,7 @@ import {TEN_THOUSAND} from '../text/numerals.ts';
 import {parseAmount} from '../text/parse-number.ts';
 import type {AdCell} from './ad-cells.ts';
 import {findMentions, getParsedValue, type Mention} from './candidates.ts';
-import type {LabelRole} from './labels.ts';
+import {COST_ROLES, type LabelRole} from './labels.ts';
 
 /** A number that may be an amount of money. */
 export interface Amount {
@@ -41,7 +41,6 @@ const RANGE_END_PATTERN = /\d ?[萬元k]? ?[~\-至到] ?$/;
 const MISREAD_COMMA_PATTERN = /\.(?=\d{3}(?!\d| ?億))/g;
 
 const PRICE_ROLES: readonly LabelRole[] = ['salePrice', 'rentPrice', 'price', 'earlierPrice'];
-const COST_ROLES: readonly LabelRole[] = ['unitPrice', 'otherAmount', 'managementFee', 'parking'];
 
 export function findAmounts(cells: readonly AdCell[]): Amount[] {
   return findMentions(cells, AMOUNT_PATTERN).flatMap((mention) => parseAmountMention(mention) ?? []);

@@ -1,6 +1,6 @@
 import type {TextBox} from './listing-fields.ts';
 
-export type Direction = 'left' | 'right' | 'above' | 'below';
+type Direction = 'left' | 'right' | 'above' | 'below';
 
 // Cells are in reading order, so a fixed window holds a cell's neighbors and keeps the search linear.
 const NEIGHBOR_WINDOW_SIZE = 24;

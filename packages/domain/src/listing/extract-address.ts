@@ -21,6 +21,7 @@ interface StreetAddress {
 interface AddressCandidate {
   region: Pick<RegionMention, 'cities' | 'district' | 'hasCityName'>;
   streetAddress: StreetAddress | null;
+  hasHomeLabel?: boolean;
   score: number;
 }
 
@@ -40,7 +41,7 @@ export function extractAddress(
   cells: readonly AdCell[],
   roadNames: RoadNames | undefined,
 ): Pick<ListingFields, 'address' | 'city' | 'district'> {
-  const candidates = cells.flatMap((cell, index) => listCandidates(cell, cells, index));
+  const candidates = removeBusinessAddresses(cells.flatMap((cell, index) => listCandidates(cell, cells, index)));
   const best = maxBy(candidates, 'score');
   if (best === undefined || isListOfRegions(best, candidates)) {
     return {address: null, city: null, district: null};
@@ -63,7 +64,8 @@ export function extractAddress(
 
 function listCandidates(cell: AdCell, cells: readonly AdCell[], cellIndex: number): AddressCandidate[] {
   const addressLabels = cell.labels.filter(({role}) => role === 'address' || role === 'homeAddress');
-  const labelScore = addressLabels.some(({role}) => role === 'homeAddress') ? SCORES.homeLabel : SCORES.label;
+  const hasHomeLabel = addressLabels.some(({role}) => role === 'homeAddress');
+  const labelScore = hasHomeLabel ? SCORES.homeLabel : SCORES.label;
   const regions = findRegionMentions(cell.text);
   if (regions.length === 0) {
     return addressLabels.slice(0, 1).flatMap((label) => parseAddressWithoutRegion(cell.text, label));
@@ -84,8 +86,19 @@ function listCandidates(cell: AdCell, cells: readonly AdCell[], cellIndex: numbe
       (region.district === null ? 0 : SCORES.district) +
       (region.hasCityName ? SCORES.city : 0) +
       (streetAddress === null ? Number(isStandalone) * SCORES.standalone : scoreStreet(streetAddress));
-    return [{region, streetAddress, score}];
+    return [{region, streetAddress, hasHomeLabel, score}];
   });
+}
+
+/** Of two addresses on different roads, the one with a house number is a business's, unless its label says otherwise. */
+function removeBusinessAddresses(candidates: AddressCandidate[]): AddressCandidate[] {
+  const homeRoad = candidates.find(
+    ({streetAddress}) => streetAddress?.houseNumber === '' && !streetAddress.isInSentence,
+  )?.streetAddress?.street.road;
+  return candidates.filter(
+    ({streetAddress, hasHomeLabel}) =>
+      homeRoad === undefined || hasHomeLabel || !streetAddress?.houseNumber || streetAddress.street.road === homeRoad,
+  );
 }
 
 /** After a label, a street alone or a district without its suffix (板橋文化路) is an address too. */

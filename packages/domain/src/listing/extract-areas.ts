@@ -18,7 +18,7 @@ const AREA_PATTERN =
   /(?<![\d.li]|\d,)(\d{1,5}(?:[,.]\d{1,4}){0,2}|[一二兩三四五六七八九十][一二三四五六七八九十百]{0,4}(?=坪))( ?(?:坪|m2|平方公尺|平方米|平米|ping))?/g;
 const RANGE_START_PATTERN = /^ ?[~\-至到、] ?\d[\d.]{0,6} ?坪|^以[上下內]/;
 const RANGE_END_PATTERN = /\d ?坪? ?[~\-至到] ?$/;
-const NUMBER_END_PATTERN = /^(?:$|[ ,|(;)](?![%萬元年樓個房]))/;
+const OTHER_UNIT_PATTERN = /^ ?(?:[%萬元年個房廳衛米f]|樓(?![層別高])|[/~-]\d)/;
 
 /** How strongly each label says that its value is the total. Areas of parts serve only when no total is shown. */
 const TOTAL_SCORES: Partial<Record<LabelRole, number | null>> = {
@@ -77,7 +77,7 @@ export function extractAreas(
 
 /** `車位 1` and `陽臺 2` are counts, so the number of a part needs decimals or a label that says 坪 or 面積. */
 function isAreaWithoutUnit({label, text, textAfter}: Mention): boolean {
-  if (label === undefined || !(label.role in TOTAL_SCORES) || !NUMBER_END_PATTERN.test(textAfter)) {
+  if (label === undefined || !(label.role in TOTAL_SCORES) || OTHER_UNIT_PATTERN.test(textAfter)) {
     return false;
   }
   return text.includes('.') || /坪|面積|權狀/.test(label.text);

@@ -50,8 +50,8 @@ export function extractBuildingAge(cells: readonly AdCell[], dealType: DealType 
     const [upperBoundWord, period = ''] = mention.groups;
     const hasUnit = /[年月]/.test(period);
     const isLabeled = hasUnit
-      ? [mention.label, mention.trailingLabel].some((label) => label?.role === 'age')
-      : mention.label?.role === 'age' && /^(?:$|[ ,|()](?![坪房樓萬]))/.test(mention.textAfter);
+      ? mention.label?.role === 'age' || /^ ?屋齡(?! ?:)/.test(mention.textAfter)
+      : mention.label?.role === 'age' && /^(?:$|[ ,|()](?![坪房萬]|樓(?![層別高])))/.test(mention.textAfter);
     if (
       OTHER_PERIOD_SUFFIX_PATTERN.test(mention.textAfter) ||
       !(isLabeled || (hasUnit && isBareAge(mention, dealType)))

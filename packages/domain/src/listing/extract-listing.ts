@@ -33,6 +33,7 @@ export function extractListing(lines: readonly TextLine[], {roadNames}: Extracti
   const wordingDealType = inferDealType(adText);
   const priceCandidates = listPriceCandidates(adAmounts, {
     wordingDealType,
+    hasArea: adAreas.length > 0,
     isConfirmed: (total) =>
       adAreas.slice(0, MAX_CROSS_CHECK_COUNT).some(({value}) => isConsistentWithUnitPrice(total, value, unitPrices)),
   });

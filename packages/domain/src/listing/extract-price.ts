@@ -14,6 +14,7 @@ export interface PriceCandidate extends Candidate<number> {
 export interface PriceEvidence {
   /** The deal type that the ad's wording suggests. */
   wordingDealType: DealType | null;
+  hasArea: boolean;
   /** Tells whether a price equals a stated price per ping times a stated area. */
   isConfirmed(price: number): boolean;
 }
@@ -23,19 +24,25 @@ const PLAUSIBLE_PRICES: Record<DealType, NumberRange> = {
   buy: {min: 500_000, max: NOTE_RANGES.price.max},
 };
 const MIN_UNLABELED_SALE_PRICE = 1_000_000;
+const MAX_UNLABELED_FEE = 6000;
 const UNMARKED_RENT_RANGE = {min: 3000, max: 200_000};
 
 const SCORES = {label: 4, confirmed: 4, fullUnit: 3, currency: 2, largeText: 3, standalone: 1, doubtfulLabel: -2};
 const LARGE_TEXT_SIZE = 1.25;
 const MIN_REDUCED_PRICE_RATIO = 0.7;
+/** How far apart an earlier and a current price can be, in characters within a cell and in text heights otherwise. */
+const MAX_PRICE_CHANGE_DISTANCES = {cell: 24, row: 5, column: 2};
+
+// A number without a unit has its cell to itself, apart from an icon, a separator or another price.
+const BARE_PRICE_PREFIX_PATTERN = /^[^\w\u3400-\u9FFF]{0,3}$|[萬|] ?$|\d00 ?[~-] ?$|,\d{3} $/;
+const BARE_PRICE_SUFFIX_PATTERN = /^\D?$|^ ?[(|]|^ [\d,.]{1,6}(?: ?萬|$)/;
 
 /** Lists the amounts that can be the price, in reading order. */
 export function listPriceCandidates(amounts: readonly Amount[], evidence: PriceEvidence): PriceCandidate[] {
   const prices = amounts.flatMap((amount) => {
     const price = interpretAmount(amount, evidence);
     const isPlausible = price !== null && isInRange(price.value, PLAUSIBLE_PRICES[price.dealType]);
-    // A range of sale prices describes a development or a search filter, not one home.
-    return isPlausible && !(amount.isRangeEnd && price.dealType === 'buy') ? [{...price, amount}] : [];
+    return isPlausible && !isRangeOfHomes(amount, price.dealType) ? [{...price, amount}] : [];
   });
   const largestSize = prices.reduce((size, price) => Math.max(size, getTextSize(price)), 0);
   return prices.map((price) => {
@@ -70,11 +77,16 @@ export function isPriceChange(first: PriceCandidate, second: PriceCandidate): bo
   if (Math.min(first.value, second.value) < MIN_REDUCED_PRICE_RATIO * Math.max(first.value, second.value)) {
     return false;
   }
-  if (firstMention.cell === secondMention.cell) {
-    return Math.abs(firstMention.start - secondMention.start) <= 24;
+  // Other words or an area before the second price, as in 同棟 1,320萬, introduce another home.
+  const wordsBefore = secondMention.textBefore.split(/[萬元月]/).at(-1) ?? '';
+  if (!isPriceRole(second.amount.role) && /[\u3400-\u9FFF]/.test(wordsBefore) && !/[降現特惠]/.test(wordsBefore)) {
+    return false;
   }
-  const maxGap = isSameRow(firstMention.cell.box, secondMention.cell.box) ? 4 : 1.5;
-  return measureGap(firstMention.cell.box, secondMention.cell.box) <= maxGap;
+  if (firstMention.cell === secondMention.cell) {
+    return Math.abs(firstMention.start - secondMention.start) <= MAX_PRICE_CHANGE_DISTANCES.cell;
+  }
+  const layout = isSameRow(firstMention.cell.box, secondMention.cell.box) ? 'row' : 'column';
+  return measureGap(firstMention.cell.box, secondMention.cell.box) <= MAX_PRICE_CHANGE_DISTANCES[layout];
 }
 
 /** Sale ads often mention a rent or a monthly payment, whereas rental ads seldom mention millions. */
@@ -89,6 +101,11 @@ function chooseRentOrSale(
   return isRentLikelier && rent.score >= sale.score && !isCurrentTenancy ? rent : sale;
 }
 
+/** A range of sale prices or of round rents describes a development or a search filter, not one home. */
+function isRangeOfHomes({isRangeEnd, value, mention}: Amount, dealType: DealType): boolean {
+  return isRangeEnd && (dealType === 'buy' || (value % 10_000 === 0 && /[05],?000\D{1,4}$/.test(mention.textBefore)));
+}
+
 function interpretAmount(amount: Amount, evidence: PriceEvidence): {dealType: DealType; value: number} | null {
   const {value, role, mention} = amount;
   const isAfterOtherPhrase =
@@ -97,8 +114,8 @@ function interpretAmount(amount: Amount, evidence: PriceEvidence): {dealType: De
     return null;
   }
   if (role === 'rentPrice' || amount.isMonthly) {
-    const isFeeOfSale = evidence.wordingDealType === 'buy' && !isPriceRole(role) && value < 2 * UNMARKED_RENT_RANGE.min;
-    return isFeeOfSale ? null : {dealType: 'rent', value};
+    const isFeeLike = role === undefined ? value < MAX_UNLABELED_FEE : !isPriceRole(role);
+    return isFeeLike && evidence.wordingDealType === 'buy' ? null : {dealType: 'rent', value};
   }
   const hasUnit = amount.hasMultiplier || amount.hasCurrency;
   if (!hasUnit && !isPriceRole(role) && !isBarePrice(amount, evidence)) {
@@ -107,7 +124,10 @@ function interpretAmount(amount: Amount, evidence: PriceEvidence): {dealType: De
   if (value >= (role === 'salePrice' ? PLAUSIBLE_PRICES.buy.min : MIN_UNLABELED_SALE_PRICE)) {
     return {dealType: 'buy', value};
   }
-  const isSale = role === 'salePrice' ? evidence.wordingDealType !== 'rent' : evidence.wordingDealType === 'buy';
+  const isProminent = isPriceRole(role) || mention.cell.relativeSize >= LARGE_TEXT_SIZE;
+  const isSaleLike =
+    role === 'salePrice' || (isProminent && !hasUnit && value < UNMARKED_RENT_RANGE.min && evidence.hasArea);
+  const isSale = evidence.wordingDealType === null ? isSaleLike : evidence.wordingDealType === 'buy';
   if (isSale || evidence.isConfirmed(value * TEN_THOUSAND)) {
     const isWanMissing = !amount.hasMultiplier && !mention.text.includes('元');
     return isWanMissing ? {dealType: 'buy', value: value * TEN_THOUSAND} : null;
@@ -117,15 +137,13 @@ function interpretAmount(amount: Amount, evidence: PriceEvidence): {dealType: De
 
 /** A number without a unit or label must look unlike an ID, a year, a counter and the logo of 591. */
 function isBarePrice({mention, value}: Amount, evidence: PriceEvidence): boolean {
-  if (
-    !/^[^\w\u3400-\u9FFF]{0,3}$|萬 ?$/.test(mention.textBefore) ||
-    !/^\D?$|^ ?\(|^ [\d.]{1,6}萬/.test(mention.textAfter)
-  ) {
-    return false;
+  const isRoundRent = value % 100 === 0 && isInRange(value, UNMARKED_RENT_RANGE) && evidence.wordingDealType !== 'buy';
+  if (!BARE_PRICE_PREFIX_PATTERN.test(mention.textBefore) || !BARE_PRICE_SUFFIX_PATTERN.test(mention.textAfter)) {
+    const isOwnWord = /(?:^|[^號覽:] )$/.test(mention.textBefore) && /^(?:$|[ 含])/.test(mention.textAfter);
+    return isOwnWord && isRoundRent && evidence.wordingDealType === 'rent';
   }
   const isGrouped = /\d[,.]\d{3}$/.test(mention.text);
-  const isRoundRent = value % 100 === 0 && isInRange(value, UNMARKED_RENT_RANGE) && evidence.wordingDealType !== 'buy';
-  const isHeadline = mention.cell.relativeSize >= LARGE_TEXT_SIZE && /^(?!591)\d{3,5}$/.test(mention.text);
+  const isHeadline = mention.cell.relativeSize >= LARGE_TEXT_SIZE && /^(?!591$|202\d$|0)\d{3,5}$/.test(mention.text);
   return isGrouped || isRoundRent || isHeadline || evidence.isConfirmed(value * TEN_THOUSAND);
 }
 

@@ -4,7 +4,7 @@ const LABEL_SOURCES = {
   otherAmount:
     '押金|保證金|訂金|斡旋金?|額外費用|其他費用|(?:水電|[水電雜]|瓦斯|網路|清潔|服務|仲介|垃圾|寵物|停車)費|第四臺|' +
     '自備款?|頭期款?|首付款?|[月年]付金?|月繳|月供|房貸|貸款|可貸|本息|租補後?|(?:租金|租屋)?補[貼助]後?(?:租金)?|預算|' +
-    '成交(?:總價|行情|紀錄)?|實價(?:登錄)?|實登|行情|估價|鑑價|收租|月收|年收|租金收[入益]|[直已下大狂]?降(?!價後|[至到])價?|現省|' +
+    '成交(?:總價|行情|紀錄)?|實價(?:登錄)?|實登|行情|[估鑑出]價|收租|月收|年收|租金收[入益]|[直已下大狂]?降(?!價?[後至到為])價?|現省|' +
     '折扣|耗資|斥資|[增契]值?稅|獎金',
   earlierPrice: '原(?:[售開總]?價|租金?)',
   managementFee: '管理費|管費',
@@ -23,7 +23,7 @@ const LABEL_SOURCES = {
   totalArea: '權狀|總建坪?|建坪|(?:建物|產權)?登記|總(?=坪|面積)|(?<![\\u3400-\\u9FFF])建(?![\\u3400-\\u9FFF])',
   area: '建物(?=總?[坪面]|[ :]{0,2}\\d|$)|坪數|面積',
   totalFloors: '總樓[層高]?數?|總層數|樓高|層數|地上(?:樓?層數?)?',
-  floor: '(?:所在|出租|出售)?樓[層別](?: ?/ ?(?:總?樓[高層]數?))?|層次',
+  floor: '(?:所在|出租|出售)?樓[層別](?: ?/ ?(?:總?樓[高層]數?))?|層次|位於(?= ?\d{1,2} ?[f樓])',
   age: '[屋房樓]齡|屋[齒令](?= ?:? ?\\d|$)',
   duration: '租期|[租合簽]約|短租|最短|至少|年限|保固|寬限期?|年資|經驗',
   rooms: '格局|房型|房/廳/衛',
@@ -44,6 +44,9 @@ export interface Label {
   isFeature: boolean;
 }
 
+/** Amounts of money other than the price. */
+export const COST_ROLES: readonly LabelRole[] = ['unitPrice', 'otherAmount', 'managementFee', 'parking'];
+
 const LABEL_ROLES = Object.keys(LABEL_SOURCES) as LabelRole[];
 const LABEL_NOUN = '(?:登記|權狀)?總?(?:坪數|面積|坪|價[格位]?|金額|試算|用(?!途))?';
 const LABEL_FILLER =
@@ -55,7 +58,9 @@ const LABEL_PATTERN = new RegExp(
 );
 
 const FEATURE_ROLES: readonly LabelRole[] = ['parking', 'managementFee', 'balconyArea', 'otherArea', 'otherAmount'];
-const FEATURE_PREFIX_PATTERN = /(?:[含有附包免無帶配送房廳衛大雙低可+]|獨立|平面|機械|坡平)$/;
+const FEATURE_PREFIX_PATTERN = /(?:[含有附包免無帶配送房廳衛大雙低可+]|獨立|平面|機械|坡平|申請)$/;
+// Listing sites put these badges and links next to the price.
+const BADGE_PATTERN = /^(?:(?:租補|.{0,2}補[貼助]|降價)(?: |$)|(?:實價登錄|.{2}試算|.{0,2}行情|估價)[ >]{0,2}$)/;
 
 export function findLabels(text: string): Label[] {
   return [...text.matchAll(LABEL_PATTERN)].flatMap((match) => {
@@ -64,11 +69,14 @@ export function findLabels(text: string): Label[] {
       return [];
     }
     const start = match.index;
-    const precedingText = text.slice(Math.max(0, start - 2), start);
-    const isFeature =
-      FEATURE_ROLES.includes(role) && FEATURE_PREFIX_PATTERN.test(precedingText) && !match[0].includes(':');
+    const isFeature = FEATURE_ROLES.includes(role) && isFeatureWord(text, start, match[0]);
     return [{role, text: match[0], start, end: start + match[0].length, isFeature}];
   });
+}
+
+function isFeatureWord(text: string, start: number, labelText: string): boolean {
+  const hasFeaturePrefix = FEATURE_PREFIX_PATTERN.test(text.slice(Math.max(0, start - 2), start));
+  return (hasFeaturePrefix || BADGE_PATTERN.test(text.slice(start, start + 8))) && !/:|面積$/.test(labelText);
 }
 
 const AMOUNT_VALUE_PATTERN = /^[^\d]{0,8}\d[\d,.]{0,14} ?(?:[萬億元k(]|\/月|$)|^無$/;

@@ -1,6 +1,6 @@
 export type ParsedNumber = {value: number} | {error: 'not_a_number' | 'ambiguous_number'};
 
-export const NOT_A_NUMBER: ParsedNumber = {error: 'not_a_number'};
+const NOT_A_NUMBER: ParsedNumber = {error: 'not_a_number'};
 export const AMBIGUOUS_NUMBER: ParsedNumber = {error: 'ambiguous_number'};
 
 export const TEN_THOUSAND = 10_000;

@@ -1,14 +1,7 @@
 import type {DealType} from '../notes/note-enums.ts';
 import {NOTE_RANGES} from '../notes/note-limits.ts';
 import {normalizeSearchText} from './normalize-text.ts';
-import {
-  AMBIGUOUS_NUMBER,
-  correctRoundingError,
-  NOT_A_NUMBER,
-  type ParsedNumber,
-  parseNumeral,
-  TEN_THOUSAND,
-} from './numerals.ts';
+import {AMBIGUOUS_NUMBER, correctRoundingError, type ParsedNumber, parseNumeral, TEN_THOUSAND} from './numerals.ts';
 
 export type {ParsedNumber};
 

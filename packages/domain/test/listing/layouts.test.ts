@@ -1,0 +1,161 @@
+import {expect, test} from 'vitest';
+import {extractListing} from '../../src/listing/extract-listing.ts';
+
+/** Each entry is `[text, left, top, height]`. A Chinese character is as wide as it is high, others half as wide. */
+function createLines(...entries) {
+  return entries.map(([text, left, top, height = 20]) => {
+    const width = height * (text.length - text.replace(/[^ -~]/g, '').length / 2);
+    return {text, box: {left, top, width, height}, confidence: 0.95};
+  });
+}
+
+test('reads labels above their values', () => {
+  const lines = createLines(
+    ['室內(主+附)', 0, 0],
+    ['權狀(含車位)', 200, 0],
+    ['每坪', 400, 0],
+    ['18.5坪', 0, 26],
+    ['35.2坪', 200, 26],
+    ['100.4萬', 400, 26],
+  );
+
+  expect(extractListing(lines)).toMatchObject({areaPing: 35.2, interiorAreaPing: 18.5, price: null});
+});
+
+test('reads labels below their values', () => {
+  const lines = createLines(['18.5坪', 0, 0], ['室內', 0, 24], ['35.2坪', 0, 70], ['權狀坪數', 0, 94]);
+
+  expect(extractListing(lines)).toMatchObject({areaPing: 35.2, interiorAreaPing: 18.5});
+});
+
+test('reads values at the far end of their rows', () => {
+  const lines = createLines(['樓層', 0, 0], ['6/14', 600, 0], ['管理費', 0, 40], ['2,500元/月', 540, 40]);
+
+  expect(extractListing(lines)).toMatchObject({floor: 6, managementFee: 2500, price: null});
+});
+
+test('joins a label, a number and a unit from three cells', () => {
+  const lines = createLines(
+    ['主建物', 0, 0],
+    ['18.5', 120, 0],
+    ['坪', 220, 0],
+    ['總坪數', 280, 0],
+    ['35.2', 400, 0],
+    ['坪', 500, 0],
+    ['總價', 0, 40],
+    ['2980', 120, 40],
+    ['萬', 220, 40],
+  );
+
+  expect(extractListing(lines)).toMatchObject({areaPing: 35.2, price: 29_800_000});
+});
+
+test('does not give the label of a blank cell to the next value', () => {
+  const lines = createLines(
+    ['車位', 0, 0],
+    ['坪', 220, 0],
+    ['建坪', 280, 0],
+    ['35.2', 400, 0],
+    ['屋齡', 0, 40],
+    ['年', 220, 40],
+    ['樓高', 280, 40],
+    ['14', 400, 40],
+  );
+
+  expect(extractListing(lines)).toMatchObject({
+    areaPing: 35.2,
+    parkingAreaPing: null,
+    buildingAgeYears: null,
+    totalFloors: 14,
+  });
+});
+
+test('follows the rows of a skewed photograph', () => {
+  const lines = createLines(
+    ['主建物', 0, 0],
+    ['18.5坪', 200, 9],
+    ['建坪', 0, 30],
+    ['35.2坪', 200, 39],
+    ['土地', 0, 60],
+    ['6.1坪', 200, 69],
+  );
+
+  expect(extractListing(lines).areaPing).toBe(35.2);
+});
+
+test('joins a small 萬 to its large digits', () => {
+  expect(extractListing(createLines(['980', 0, 0, 60], ['萬', 95, 38])).price).toBe(9_800_000);
+});
+
+test('restores a 萬 that was not recognized', () => {
+  const lines = createLines(['2,980', 0, 0, 48], ['權狀35.2坪', 0, 80], ['屋齡5年', 0, 110]);
+
+  expect(extractListing(lines)).toMatchObject({price: 29_800_000, dealType: 'buy'});
+});
+
+test('prefers the price in the largest text', () => {
+  const lines = createLines(['新案 1,288萬', 0, 0], ['景觀三房', 0, 100], ['2,980萬', 0, 200, 40]);
+
+  expect(extractListing(lines).price).toBe(29_800_000);
+});
+
+test('ignores the status bar, the logo and the photo counter', () => {
+  const lines = createLines(
+    ['9:41', 20, 0],
+    ['5G', 500, 0],
+    ['100', 560, 0],
+    ['591', 0, 40, 40],
+    ['1/12', 520, 300],
+    ['權狀35.2坪', 0, 360],
+  );
+
+  expect(extractListing(lines)).toMatchObject({price: null, floor: null, areaPing: 35.2});
+});
+
+test('ignores recommended listings below the main one', () => {
+  const lines = createLines(
+    ['18,000元/月', 0, 0],
+    ['8坪', 0, 40],
+    ['為您推薦', 0, 200],
+    ['永和區-中正路 3F/5F', 0, 240],
+    ['租金 17,000元/月', 0, 280, 30],
+  );
+
+  expect(extractListing(lines)).toMatchObject({price: 18_000, district: null, floor: null});
+});
+
+test('reads past a tab that is named like a section of other homes', () => {
+  const lines = createLines(['2,980萬 35.2坪', 0, 0], ['特色', 0, 60], ['實價登錄', 100, 60], ['樓層 6/14', 0, 120]);
+
+  expect(extractListing(lines).floor).toBe(6);
+});
+
+test.each([
+  ['list', 0, 200],
+  ['carousel', 400, 0],
+])('takes every field from the first card of a %s', (_layout, left, top) => {
+  const lines = createLines(
+    ['8坪', 0, 0],
+    ['永和區', 0, 30],
+    ['18,000元/月', 0, 60],
+    ['12.5坪 3F/5F', left, top],
+    ['板橋區-文化路', left, top + 30],
+    ['17,000元/月', left, top + 60],
+  );
+
+  expect(extractListing(lines)).toMatchObject({price: 18_000, areaPing: 8, district: '永和區', floor: null});
+});
+
+test('joins a district and a road from two boxes', () => {
+  expect(extractListing(createLines(['永和區-', 0, 0], ['中正路', 90, 0])).address).toBe('新北市永和區中正路');
+});
+
+test('joins an address that wraps inside the name of its road', () => {
+  const lines = createLines(['地址：台北市大安區羅斯', 0, 0], ['福路三段', 0, 26]);
+
+  expect(extractListing(lines).address).toBe('臺北市大安區羅斯福路三段');
+});
+
+test('ignores a line that was recognized with low confidence', () => {
+  expect(extractListing([{text: '88坪', confidence: 0.3}]).areaPing).toBeNull();
+});

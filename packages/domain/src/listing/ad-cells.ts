@@ -1,6 +1,6 @@
 import {normalizeAdText} from './ad-text.ts';
 import {findNeighbor, isSameColumn, measureGap, sortInReadingOrder} from './cell-geometry.ts';
-import {findLabels, isValueOfRole, type Label} from './labels.ts';
+import {COST_ROLES, findLabels, isValueOfRole, type Label} from './labels.ts';
 import type {TextBox, TextLine} from './listing-fields.ts';
 
 /** Characters past this count are ignored. A whole listing page has about 5,000. */

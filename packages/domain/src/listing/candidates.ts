@@ -62,9 +62,13 @@ function createMention(cell: AdCell, match: RegExpExecArray): Mention {
   const nextLabelIndex = sortedLastIndexBy<Pick<Label, 'start'>>(cell.labels, {start: start - 1}, 'start');
   const previousLabel = cell.labels[nextLabelIndex - 1];
   const nextLabel = cell.labels[nextLabelIndex];
-  const isInPhrase = previousLabel !== undefined && PHRASE_GAP_PATTERN.test(cell.text.slice(previousLabel.end, start));
+  const isInPhrase =
+    previousLabel !== undefined &&
+    start - previousLabel.end < CONTEXT_LENGTH &&
+    PHRASE_GAP_PATTERN.test(cell.text.slice(previousLabel.end, start));
   const isTrailing =
     nextLabel !== undefined &&
+    nextLabel.start - end < CONTEXT_LENGTH &&
     /^ ?\(?$/.test(cell.text.slice(end, nextLabel.start)) &&
     !nextLabel.text.includes(':') &&
     !/[\d$一二兩三]/.test(cell.text.charAt(nextLabel.end));

@@ -1,11 +1,13 @@
 import {isDistrictOfCity} from '../geography/districts.ts';
+import type {Language} from '../language.ts';
 import {LISTING_FIELD_NAMES, type ListingFields} from '../listing/listing-fields.ts';
+import {suggestTitle} from '../listing/suggest-title.ts';
 import {parsePrice} from '../text/parse-number.ts';
 import type {DealType} from './note-enums.ts';
 import {formatNumberField, isNumberFieldPath} from './note-form-numbers.ts';
 import type {AdSource, NoteFormValues} from './note-form-values.ts';
 
-type Region = Pick<NoteFormValues, 'city' | 'district'>;
+export type Region = Pick<NoteFormValues, 'city' | 'district'>;
 
 /**
  * Returns a price text that means the same amount in both deal types. A bare number is 萬 for a sale and 元 for a
@@ -35,8 +37,12 @@ export function isEmptyFormValue(value: unknown): boolean {
   return value === null || (typeof value === 'string' && value.trim() === '');
 }
 
-/** Fills the empty fields from an ad and records them in `importedFields`. */
-export function applyListingFields(values: NoteFormValues, listing: ListingFields, source: AdSource): NoteFormValues {
+/** Fills the empty fields from an ad and records them in `importedFields`. An empty title receives a suggestion. */
+export function applyListingFields(
+  values: NoteFormValues,
+  listing: ListingFields,
+  {source, language}: {source: AdSource; language: Language},
+): NoteFormValues {
   const result = {...values, importedFields: {...values.importedFields}};
   if (listing.dealType !== null && isDealTypeReplaceable(values)) {
     result.dealType = listing.dealType;
@@ -51,7 +57,7 @@ export function applyListingFields(values: NoteFormValues, listing: ListingField
       result.importedFields[name] = source;
     }
   }
-  return result;
+  return isEmptyFormValue(values.title) ? {...result, title: suggestTitle(fields, language)} : result;
 }
 
 function isDealTypeReplaceable({isDealTypeChosen, price, privateDetails}: NoteFormValues): boolean {

@@ -1,3 +1,4 @@
+import get from 'lodash/get.js';
 import {formatFloorNumber} from '../format/format-home.ts';
 import {formatNumber} from '../format/format-number.ts';
 import {TEN_THOUSAND} from '../text/numerals.ts';
@@ -11,6 +12,7 @@ import {
   parseQuantity,
 } from '../text/parse-number.ts';
 import type {DealType} from './note-enums.ts';
+import type {NoteFormValues} from './note-form-values.ts';
 import {NOTE_RANGES, type NumberRange} from './note-limits.ts';
 
 /** `parseText` is the inverse of `formatValue` for every value in `range`. */
@@ -73,17 +75,22 @@ export function formatNumberField(path: NumberFieldPath, value: number | null, d
 }
 
 /** Blank text has the value null. The range is not checked. */
-export function parseNumberField(
-  path: NumberFieldPath,
-  text: string,
-  dealType: DealType,
-): ParsedNumber | {value: null} {
-  return text.trim() === '' ? {value: null} : NUMBER_FIELDS[path].parseText(text, dealType);
+export function parseNumberField(values: NoteFormValues, path: NumberFieldPath): ParsedNumber | {value: null} {
+  const text = get(values, path);
+  return text.trim() === '' ? {value: null} : NUMBER_FIELDS[path].parseText(text, values.dealType);
 }
 
 /** The number in a field that is being typed, or null when its text is blank, malformed or out of range. */
-export function readNumberField(path: NumberFieldPath, text: string, dealType: DealType): number | null {
-  const {range, parseText} = NUMBER_FIELDS[path];
-  const parsed = parseText(text, dealType);
-  return 'value' in parsed && parsed.value >= range.min && parsed.value <= range.max ? parsed.value : null;
+export function readNumberField(values: NoteFormValues, path: NumberFieldPath): number | null {
+  const {min, max} = NUMBER_FIELDS[path].range;
+  const parsed = parseNumberField(values, path);
+  const value = 'value' in parsed ? parsed.value : null;
+  return value !== null && value >= min && value <= max ? value : null;
+}
+
+export function readNumberFields<Path extends NumberFieldPath>(
+  values: NoteFormValues,
+  paths: readonly Path[],
+): Record<Path, number | null> {
+  return Object.fromEntries(paths.map((path) => [path, readNumberField(values, path)])) as Record<Path, number | null>;
 }

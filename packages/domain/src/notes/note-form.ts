@@ -98,7 +98,7 @@ export function parseNoteForm(values: NoteFormValues): NoteFormResult {
 function parseFields(values: NoteFormValues): Map<string, ParsedField> {
   const parsedFields = new Map<string, ParsedField>([['location', parseLocationField(values.location)]]);
   for (const path of NUMBER_FIELD_PATHS) {
-    parsedFields.set(path, parseNumberField(path, get(values, path), values.dealType));
+    parsedFields.set(path, parseNumberField(values, path));
   }
   for (const path of SCORE_FIELDS) {
     parsedFields.set(path, values[path] === null ? {error: 'required'} : {value: values[path]});

@@ -73,7 +73,7 @@ describe('applyListingFields', () => {
   };
 
   function applySaleAd(values) {
-    return applyListingFields({...EMPTY_VALUES, ...values}, SALE_AD, 'image');
+    return applyListingFields({...EMPTY_VALUES, ...values}, SALE_AD, {source: 'image', language: 'zh-TW'});
   }
 
   test("fills empty fields in the units of the ad's deal type", () => {
@@ -88,6 +88,14 @@ describe('applyListingFields', () => {
 
   test('keeps typed values, invalid ones included', () => {
     expect(applySaleAd({areaPing: 'abc', address: '和平東路'})).toMatchObject({areaPing: 'abc', address: '和平東路'});
+  });
+
+  test('suggests a title when there is none', () => {
+    expect(applySaleAd({}).title).toContain('復興南路');
+  });
+
+  test('keeps a typed title', () => {
+    expect(applySaleAd({title: '阿姨介紹的'}).title).toBe('阿姨介紹的');
   });
 
   test('keeps the deal type of a typed price', () => {

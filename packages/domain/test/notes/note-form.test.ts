@@ -156,10 +156,10 @@ describe('toNoteFormValues', () => {
 
 describe('readNumberField', () => {
   test('returns the value of a valid text', () => {
-    expect(readNumberField('price', '1萬8', 'rent')).toBe(18_000);
+    expect(readNumberField({...EMPTY_VALUES, price: '1萬8'}, 'price')).toBe(18_000);
   });
 
   test.each(['', 'abc', '0'])('returns null for the price "%s"', (text) => {
-    expect(readNumberField('price', text, 'rent')).toBeNull();
+    expect(readNumberField({...EMPTY_VALUES, price: text}, 'price')).toBeNull();
   });
 });

@@ -1,0 +1,65 @@
+import type {ListingFields} from '@viewing-notes/domain/listing/listing-fields';
+import Camera from 'lucide-react-native/icons/camera';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Images from 'lucide-react-native/icons/images';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ImageSource} from '../../platform/device-services.ts';
+import {useIsOnline} from '../../platform/platform-context.ts';
+import {Banner} from '../../ui/banner.tsx';
+import {Button} from '../../ui/button.tsx';
+import {EmptyState} from '../../ui/empty-state.tsx';
+import {ScrollScreen} from '../../ui/scroll-screen.tsx';
+import {useLocalQuery} from '../account/account-context.ts';
+import {AdTextSheet} from './ad-text-sheet.tsx';
+
+interface SourceStepProps {
+  refusalMessage: string | null;
+  onPickImage(source: ImageSource): void;
+  onPasteListing(listing: ListingFields): void;
+  onSkip(): void;
+}
+
+export function SourceStep({refusalMessage, onPickImage, onPasteListing, onSkip}: SourceStepProps): ReactElement {
+  const {t} = useTranslation(['adImport', 'common']);
+  const isOnline = useIsOnline();
+  const isImportEnabled = useLocalQuery(({settings}) => settings.getRemoteConfig().import_enabled);
+  const [isTextSheetOpen, setIsTextSheetOpen] = useState(false);
+  const offlineProps = isOnline ? {} : {isDisabled: true, accessibilityHint: t('common:offline')};
+  return (
+    <ScrollScreen>
+      {!isOnline && <Banner icon={WifiOff} message={t('common:offline')} />}
+      {refusalMessage !== null && <Banner icon={CircleAlert} tone="danger" message={refusalMessage} />}
+      <EmptyState icon={ScanText} title={t('source.title')} message={t('source.message')}>
+        {isImportEnabled && (
+          <>
+            <Button
+              icon={Images}
+              label={t('source.gallery')}
+              onPress={() => onPickImage('gallery')}
+              {...offlineProps}
+            />
+            <Button
+              variant="secondary"
+              icon={Camera}
+              label={t('common:takePhoto')}
+              onPress={() => onPickImage('camera')}
+              {...offlineProps}
+            />
+          </>
+        )}
+        <Button
+          variant="secondary"
+          icon={ClipboardPaste}
+          label={t('paste.title')}
+          onPress={() => setIsTextSheetOpen(true)}
+        />
+        <Button variant="text" label={t('source.manual')} onPress={onSkip} />
+      </EmptyState>
+      {isTextSheetOpen && <AdTextSheet onExtract={onPasteListing} onClose={() => setIsTextSheetOpen(false)} />}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import {Children, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {spacing} from '../../../ui/tokens.ts';
+
+interface FieldRowProps {
+  /** In points, at the default font scale. Fields wrap to the next line instead of becoming narrower. */
+  minFieldWidth?: number;
+  children: ReactNode;
+}
+
+export function FieldRow({minFieldWidth = 120, children}: FieldRowProps): ReactElement {
+  const {fontScale} = useWindowDimensions();
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        (field) => field && <View style={[styles.column, {flexBasis: minFieldWidth * fontScale}]}>{field}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  column: {flexGrow: 1, flexShrink: 1},
+});

@@ -1,0 +1,43 @@
+import closeWithGrace from 'close-with-grace';
+import type {FastifyRequest} from 'fastify';
+import {buildApp} from './app.ts';
+import {HttpError} from './http/http-error.ts';
+import {createBugsnagReporter} from './providers/bugsnag-reporter.ts';
+import {createProductionDependencies} from './settings/production-dependencies.ts';
+import {loadSettings} from './settings/settings.ts';
+
+/** Longer than the 30 s that a running import can take. */
+const SHUTDOWN_TIMEOUT_MS = 40_000;
+
+/** Behind a proxy, `protocol` is its X-Forwarded-Proto header. The proxy's own health check has no such header. */
+async function requireTls(request: FastifyRequest): Promise<void> {
+  if (request.protocol !== 'https' && request.routeOptions.url !== '/health') {
+    throw new HttpError('forbidden', 'The request must use HTTPS');
+  }
+}
+
+async function startServer(): Promise<void> {
+  const settings = loadSettings(process.env);
+  const errorReporter = createBugsnagReporter({
+    apiKey: settings.BUGSNAG_SERVER_API_KEY,
+    notifyUrl: settings.BUGSNAG_NOTIFY_URL,
+  });
+  const app = await buildApp(createProductionDependencies(settings, errorReporter));
+  app.addHook('onRequest', requireTls);
+
+  closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS, logger: app.log}, async ({err}) => {
+    if (err) {
+      app.log.fatal({err}, 'Uncaught error');
+      errorReporter.reportError(err, {operation: 'process'});
+    }
+    await app.close();
+    await errorReporter.flushReports();
+  });
+
+  await app.listen({host: settings.LISTEN_HOST, port: settings.PORT});
+}
+
+await startServer().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

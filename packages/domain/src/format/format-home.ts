@@ -1,4 +1,5 @@
 import compact from 'lodash/compact.js';
+import round from 'lodash/round.js';
 import {findCity} from '../geography/districts.ts';
 import type {Language} from '../language.ts';
 import type {HomeDescription} from '../notes/note-content.ts';
@@ -76,4 +77,13 @@ export function formatRegion({city, district}: Region, language: Language): stri
   return language === 'zh-TW'
     ? city + district
     : `${formatDistrict(city, district, language)}, ${formatCity(city, language)}`;
+}
+
+/** Rounds to 10 m, since a facility is one point and a phone's position is no more exact. */
+export function roundDistance(distanceMeters: number): number {
+  return Math.max(10, round(distanceMeters, -1));
+}
+
+export function formatDistance(distanceMeters: number, language: Language): string {
+  return roundDistance(distanceMeters) + (language === 'zh-TW' ? '公尺' : ' m');
 }

@@ -16,3 +16,7 @@ export function formatTenths(value: number): string {
 export function formatPercent(fraction: number): string {
   return `${formatTenths(fraction * 100)}%`;
 }
+
+export function formatSignedPercent(fraction: number): string {
+  return (fraction > 0 ? '+' : '') + formatPercent(fraction);
+}

@@ -35,11 +35,17 @@ export function formatAmount(amount: number, language: Language): string {
 }
 
 export function formatPricePerPing(pricePerPing: number, dealType: DealType, language: Language): string {
-  const isAbbreviated = dealType === 'buy' && pricePerPing >= WAN;
-  if (language === 'zh-TW') {
-    return `${isAbbreviated ? `${formatTenths(pricePerPing / WAN)}萬` : formatAmount(pricePerPing, language)}/坪`;
+  return formatUnitPrice(pricePerPing, dealType, language) + (language === 'zh-TW' ? '/坪' : '/ping');
+}
+
+/** A price per ping without its `/坪`: `84.7萬`, `NT$847K` or `2,250元`. */
+export function formatUnitPrice(pricePerPing: number, dealType: DealType, language: Language): string {
+  if (dealType === 'rent' || pricePerPing < WAN) {
+    return formatAmount(pricePerPing, language);
   }
-  return `${isAbbreviated ? `NT$${formatNumber(pricePerPing / THOUSAND)}K` : formatAmount(pricePerPing, language)}/ping`;
+  return language === 'zh-TW'
+    ? `${formatTenths(pricePerPing / WAN)}萬`
+    : `NT$${formatNumber(pricePerPing / THOUSAND)}K`;
 }
 
 function formatChineseSalePrice(price: number): PriceParts {

@@ -16,7 +16,9 @@ export function calculatePricePerPing({price, areaPing}: Pick<HomeDescription, '
 }
 
 /** The basis of registered sale prices. Null unless the parking price and the parking area are both known. */
-export function calculatePricePerPingWithoutParking(home: HomeDescription): number | null {
+export function calculatePricePerPingWithoutParking(
+  home: Pick<HomeDescription, 'dealType' | 'price' | 'areaPing' | 'parkingPrice' | 'parkingAreaPing'>,
+): number | null {
   const {dealType, price, areaPing, parkingPrice, parkingAreaPing} = home;
   if (dealType !== 'buy' || price === null || areaPing === null || parkingPrice === null || parkingAreaPing === null) {
     return null;

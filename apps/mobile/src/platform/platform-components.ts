@@ -1,3 +1,4 @@
+import type {AuthProvider} from '@viewing-notes/domain/api/users';
 import type {Language} from '@viewing-notes/domain/language';
 import type {ComponentType} from 'react';
 import type {ImageStyle, StyleProp} from 'react-native';
@@ -24,7 +25,17 @@ export interface DatePickerProps {
   onDismiss(): void;
 }
 
+/** The provider's own branded button, which its guidelines require. It fills the available width. */
+export interface SignInButtonProps {
+  provider: AuthProvider;
+  /** The name for screen readers, and the text where the provider's button has none of its own. */
+  label: string;
+  isDarkMode: boolean;
+  onPress(): void;
+}
+
 export interface PlatformComponents {
   CachedImage: ComponentType<CachedImageProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  SignInButton: ComponentType<SignInButtonProps>;
 }

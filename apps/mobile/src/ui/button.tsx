@@ -9,6 +9,7 @@ import {Touchable} from './touchable.tsx';
 
 const VARIANT_COLORS = {
   primary: {background: 'primary', foreground: 'onPrimary'},
+  floating: {background: 'primary', foreground: 'onPrimary'},
   secondary: {background: 'primarySoft', foreground: 'primary'},
   danger: {background: 'dangerSoft', foreground: 'danger'},
   text: {background: null, foreground: 'primary'},
@@ -45,10 +46,20 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={isBusy}
       aria-label={label}
       accessibilityHint={accessibilityHint}
-      style={[styles.button, background !== null && [styles.filled, {backgroundColor: colors[background]}], style]}
+      style={[
+        styles.button,
+        background !== null && [styles.filled, {backgroundColor: colors[background]}],
+        variant === 'floating' && styles.floating,
+        style,
+      ]}
     >
       {isBusy ? <ActivityIndicator color={colors[foreground]} /> : icon && <Icon icon={icon} color={foreground} />}
-      <Text variant="heading" color={foreground} style={styles.label}>
+      <Text
+        variant="heading"
+        color={foreground}
+        numberOfLines={variant === 'floating' ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -66,5 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   filled: {minHeight: 48, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radius.control},
+  floating: {minHeight: 52, paddingHorizontal: 20, borderRadius: radius.pill, boxShadow: '0 4px 12px #00000038'},
   label: {flexShrink: 1, textAlign: 'center'},
 });

@@ -11,11 +11,19 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress(): void;
+  icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   accessibilityLabel?: string;
 }
 
-export function Chip({label, isSelected, onPress, trailingIcon, accessibilityLabel = label}: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  icon,
+  trailingIcon,
+  accessibilityLabel = label,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
@@ -26,6 +34,7 @@ export function Chip({label, isSelected, onPress, trailingIcon, accessibilityLab
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        {icon && <Icon icon={icon} size={16} color={color} />}
         <Text variant={isSelected ? 'label' : 'callout'} color={color}>
           {label}
         </Text>

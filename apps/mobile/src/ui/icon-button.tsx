@@ -9,6 +9,7 @@ interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   onPress(): void;
+  size?: number;
   color?: ColorName;
   isDisabled?: boolean;
   accessibilityHint?: string;
@@ -18,6 +19,7 @@ export function IconButton({
   icon,
   label,
   onPress,
+  size = 22,
   color,
   isDisabled,
   accessibilityHint,
@@ -30,7 +32,7 @@ export function IconButton({
       accessibilityHint={accessibilityHint}
       style={styles.button}
     >
-      <Icon icon={icon} size={22} color={color} />
+      <Icon icon={icon} size={size} color={color} />
     </Touchable>
   );
 }

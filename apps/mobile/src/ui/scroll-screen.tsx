@@ -1,10 +1,13 @@
 import {useHeaderHeight} from '@react-navigation/elements';
 import type {ComponentRef, ReactElement, ReactNode, Ref} from 'react';
-import {KeyboardAvoidingView, Platform, ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
+import {KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from './tokens.ts';
+import {usePullToRefresh} from './use-pull-to-refresh.ts';
 
-interface ScrollScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
+interface ScrollScreenProps {
+  /** Enables pull to refresh. */
+  onRefresh?(): Promise<unknown>;
   children: ReactNode;
   ref?: Ref<ComponentRef<typeof ScrollView>>;
 }
@@ -13,9 +16,10 @@ interface ScrollScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
  * The body of a stack screen: it scrolls, and stays clear of the home bar and the keyboard. iOS insets the scroll
  * view natively. Android needs the padding, because an edge-to-edge window is not resized for the keyboard.
  */
-export function ScrollScreen({children, refreshControl, ref}: ScrollScreenProps): ReactElement {
+export function ScrollScreen({onRefresh, children, ref}: ScrollScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
+  const refreshProps = usePullToRefresh(onRefresh);
   return (
     <KeyboardAvoidingView
       enabled={Platform.OS === 'android'}
@@ -25,7 +29,7 @@ export function ScrollScreen({children, refreshControl, ref}: ScrollScreenProps)
     >
       <ScrollView
         ref={ref}
-        refreshControl={refreshControl}
+        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

@@ -1,6 +1,8 @@
 import {useNavigation, type NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackNavigationProp, NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {DistrictKey} from '@viewing-notes/domain/geography/districts';
+import type {PhotoReference} from '@viewing-notes/domain/notes/note-content';
+import type {NoteFormValues} from '@viewing-notes/domain/notes/note-form-values';
 
 export type HomeTabParams = {
   MyNotes: undefined;
@@ -12,13 +14,17 @@ export type HomeTabParams = {
 export type RootStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   /** Opens the draft with this ID, or else the note, or else a new note. */
-  NoteEditor: {noteId: string};
-  AdImport: undefined;
+  NoteEditor: {
+    noteId: string;
+    /** Set by AdImport; the editor applies it once. */
+    importedAd?: {changes: Partial<NoteFormValues>; photo: PhotoReference | null};
+  };
+  /** The editor passes its note and current values; without them the import starts a new note. */
+  AdImport: {noteId: string; values: NoteFormValues} | undefined;
   NoteDetail: {noteId: string};
   PhotoViewer: {noteId: string; photoIds: string[]; initialIndex: number};
   Compare: {noteIds: string[]};
   ComplexNotes: DistrictKey & {complexName: string; excludedNoteId: string};
-  CostSettings: undefined;
   BlockedUsers: undefined;
   DeleteAccount: undefined;
 };

@@ -19,14 +19,17 @@ import {NotePhoto} from './note-photo.tsx';
 import {OverallScore} from './overall-score.tsx';
 import {PriceText} from './price-text.tsx';
 
-interface NoteCardProps {
+export interface SelectableCardProps {
   noteId: string;
-  home: HomeDescription;
-  coverPhotoId: string | undefined;
   /** Null outside selection mode. In it, the card is a checkbox. */
   isSelected: boolean | null;
   onPress(noteId: string): void;
   onLongPress(noteId: string): void;
+}
+
+interface NoteCardProps extends SelectableCardProps {
+  home: HomeDescription;
+  coverPhotoId: string | undefined;
   /** Displayed after the title outside selection mode. */
   titleAccessory?: ReactNode;
   badges?: ReactNode;

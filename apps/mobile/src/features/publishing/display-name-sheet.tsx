@@ -1,6 +1,5 @@
-import {displayNameSchema, MAX_DISPLAY_NAME_LENGTH} from '@viewing-notes/domain/api/users';
-import {collectFieldErrors, type FieldErrorCode} from '@viewing-notes/domain/validation/field-errors';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {displayNameSchema} from '@viewing-notes/domain/api/users';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BottomSheet} from '../../ui/bottom-sheet.tsx';
 import {Button} from '../../ui/button.tsx';
@@ -8,6 +7,7 @@ import {TextField} from '../../ui/text-field.tsx';
 import {useLocalQuery} from '../account/account-context.ts';
 import {useDiscardConfirmation} from '../device/use-discard-confirmation.ts';
 import {useLocalWrite} from '../errors/use-local-write.ts';
+import {useValidatedText} from '../errors/use-validated-text.ts';
 
 interface DisplayNameSheetProps {
   title?: string;
@@ -26,34 +26,26 @@ export function DisplayNameSheet({
   onClose,
   children,
 }: DisplayNameSheetProps): ReactElement {
-  const {t} = useTranslation(['profile', 'errors']);
+  const {t} = useTranslation('profile');
   const runLocalWrite = useLocalWrite();
   const confirmDiscard = useDiscardConfirmation();
   const storedName = useLocalQuery(({settings}) => settings.getProfile().displayName);
-  const [typedName, setTypedName] = useState(storedName);
-  const [errorCode, setErrorCode] = useState<FieldErrorCode>();
+  const {fieldProps, isChanged, validateText} = useValidatedText(displayNameSchema, storedName);
 
   function submitName(): void {
-    const result = displayNameSchema.safeParse(typedName);
-    if (!result.success) {
-      setErrorCode(Object.values(collectFieldErrors(result.error.issues))[0]);
-    } else if (runLocalWrite(({settings}) => settings.updateProfile({displayName: result.data}))) {
+    const displayName = validateText();
+    if (displayName !== null && runLocalWrite(({settings}) => settings.updateProfile({displayName}))) {
       onConfirm();
     }
   }
 
   return (
-    <BottomSheet
-      title={title ?? t('displayName.edit')}
-      onClose={() => confirmDiscard(typedName !== storedName, onClose)}
-    >
+    <BottomSheet title={title ?? t('displayName.edit')} onClose={() => confirmDiscard(isChanged, onClose)}>
       {children}
       <TextField
+        {...fieldProps}
         label={t('displayName.label')}
         hint={t('displayName.hint')}
-        error={errorCode && t(`errors:field.${errorCode}`, {min: 1, max: MAX_DISPLAY_NAME_LENGTH})}
-        value={typedName}
-        onChangeText={setTypedName}
         textContentType="nickname"
         enterKeyHint="done"
       />

@@ -10,6 +10,7 @@ export const profile = defineMessages({
       edit: 'Edit display name',
       hint: "Shown on your public notes and comments. It needn't be your real name.",
       confirm: 'Use this name',
+      refused: "The name wasn't changed. {{reason}}",
     },
     signedInWith: {apple: 'Signed in with Apple', google: 'Signed in with Google'},
     publish: {
@@ -21,10 +22,9 @@ export const profile = defineMessages({
     },
     defaultVisibility: 'Default visibility for new notes',
     blockedUsers: 'Blocked users',
+    export: {csv: 'Export for Excel (CSV)', json: 'Export as JSON'},
     costSettings: {
       title: 'Cost estimates',
-      rent: 'Estimated monthly cost',
-      buy: 'Mortgage estimate',
       fields: {
         monthlyElectricityKwh: 'Electricity use a month',
         downPaymentPercent: 'Down payment',
@@ -65,6 +65,7 @@ export const profile = defineMessages({
       edit: '編輯暱稱',
       hint: '會顯示在你的公開筆記和留言上，不必使用本名。',
       confirm: '使用這個暱稱',
+      refused: '暱稱沒有變更：{{reason}}',
     },
     signedInWith: {apple: '以 Apple 帳號登入', google: '以 Google 帳戶登入'},
     publish: {
@@ -75,10 +76,9 @@ export const profile = defineMessages({
     },
     defaultVisibility: '新筆記預設誰可以看',
     blockedUsers: '封鎖名單',
+    export: {csv: '匯出 Excel 試算表（CSV）', json: '匯出 JSON'},
     costSettings: {
       title: '費用試算設定',
-      rent: '預估每月支出',
-      buy: '房貸試算',
       fields: {
         monthlyElectricityKwh: '每月用電',
         downPaymentPercent: '自備款',

@@ -1,6 +1,101 @@
 import {defineMessages} from '../define-messages.ts';
 
 export const noteDetail = defineMessages({
-  en: {title: 'Note'},
-  'zh-TW': {title: '筆記'},
+  en: {
+    buildingAge: '{{buildingAgeYears}} yr old',
+    noStatus: 'No status',
+    deletion: {
+      title: 'Delete this note?',
+      message: "Its photos, likes and comments are deleted too. This can't be undone.",
+    },
+    photos: {
+      position: 'Photo {{position}} of {{photoCount}}',
+      uploadFailure: "Photo {{position}} wasn't uploaded. {{reason}}",
+      zoomIn: 'Zoom in',
+      zoomOut: 'Zoom out',
+    },
+    details: {title: 'Home details', openMap: 'Open in Maps', complexNotes: 'Other notes on this complex'},
+    privateDetails: {title: 'Private details', call: 'Call {{phoneNumber}}'},
+    costs: {
+      title: 'True cost',
+      electricityPrice: 'NT${{price}}',
+      depositMonths: '{{monthCount}} mo',
+      downPayment: 'Down payment',
+      gracePayment: 'During the grace period',
+      editSettings: 'Change the assumptions',
+      assumptions: {
+        rent: 'Assumes {{monthlyElectricityKwh}} kWh a month',
+        buy: 'Assumes {{downPaymentPercent}}% down, {{annualInterestPercent}}% interest and {{loanYears}} years',
+      },
+    },
+    prices: {
+      title: 'Registered prices',
+      asking: 'This home {{price}}',
+      askingWithoutParking: 'This home {{price}} (parking deducted)',
+      median: 'Median {{price}}',
+      quartiles: 'Middle half',
+      parkingDeducted: 'Parking deducted',
+      transactions: '{{transactionCount}} comparable transactions',
+      credit: 'Source: Ministry of the Interior, actual price registration (Open Government Data License 1.0)',
+    },
+    nearby: {
+      title: 'Nearby facilities',
+      partialData: 'Sample data',
+      credit: 'Straight-line distances. © OpenStreetMap contributors; Ministry of Transportation (TDX)',
+      types: {
+        transit_station: 'Station',
+        school: 'School',
+        supermarket: 'Supermarket',
+        convenience_store: 'Convenience store',
+        park: 'Park',
+      },
+    },
+  },
+  'zh-TW': {
+    buildingAge: '屋齡{{buildingAgeYears}}年',
+    noStatus: '未設定',
+    deletion: {title: '要刪除這則筆記嗎？', message: '照片、讚和留言也會一併刪除，且無法復原。'},
+    photos: {
+      position: '第 {{position}} 張照片，共 {{photoCount}} 張',
+      uploadFailure: '第 {{position}} 張照片上傳失敗：{{reason}}',
+      zoomIn: '放大',
+      zoomOut: '縮小',
+    },
+    details: {title: '物件資料', openMap: '在地圖中開啟', complexNotes: '這個社區的其他筆記'},
+    privateDetails: {title: '私人資訊', call: '撥打 {{phoneNumber}}'},
+    costs: {
+      title: '實際花費',
+      electricityPrice: '{{price}}元',
+      depositMonths: '{{monthCount}}個月',
+      downPayment: '自備款',
+      gracePayment: '寬限期月付金',
+      editSettings: '調整試算條件',
+      assumptions: {
+        rent: '以每月用電 {{monthlyElectricityKwh}} 度試算',
+        buy: '以自備 {{downPaymentPercent}}%、利率 {{annualInterestPercent}}%、{{loanYears}} 年試算',
+      },
+    },
+    prices: {
+      title: '實價登錄行情',
+      asking: '這間 {{price}}',
+      askingWithoutParking: '這間 {{price}}（已扣車位）',
+      median: '中位數 {{price}}',
+      quartiles: '半數成交落在',
+      parkingDeducted: '已扣車位',
+      transactions: '{{transactionCount}} 筆相似成交',
+      credit: '資料來源：內政部實價登錄（政府資料開放授權條款第 1 版）',
+    },
+    nearby: {
+      title: '附近設施',
+      partialData: '範例資料',
+      credit: '直線距離。© OpenStreetMap contributors、交通部 TDX',
+      types: {
+        transit_station: '車站',
+        school: '學校',
+        supermarket: '超市',
+        convenience_store: '便利商店',
+        park: '公園',
+      },
+    },
+  },
 });

@@ -1,0 +1,56 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import type {Comment} from '@viewing-notes/domain/api/comments';
+import type {Page} from '@viewing-notes/domain/api/pagination';
+import {useAccount} from '../account/account-context.ts';
+import {CURSOR_PAGINATION} from '../community/cursor-pagination.ts';
+import {getPublicNoteKey} from '../community/public-note-cache.ts';
+import {useErrorToast} from '../errors/use-error-toast.ts';
+
+function getCommentsKey(noteId: string): string[] {
+  return ['comments', noteId];
+}
+
+export function useComments(noteId: string): UseInfiniteQueryResult<InfiniteData<Page<Comment>>> {
+  const {api} = useAccount();
+  return useInfiniteQuery({
+    queryKey: getCommentsKey(noteId),
+    queryFn: ({pageParam}) => api.fetchComments(noteId, pageParam),
+    ...CURSOR_PAGINATION,
+  });
+}
+
+/** Returns a function that reloads a note's comments and its counts, whoever owns it. */
+export function useRefreshNote(noteId: string): () => Promise<unknown> {
+  const {sync} = useAccount();
+  const queryClient = useQueryClient();
+  return () => {
+    void sync.syncNow();
+    const queryKeys = [getCommentsKey(noteId), getPublicNoteKey(noteId)];
+    return Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({queryKey})));
+  };
+}
+
+export function usePostComment(noteId: string): UseMutationResult<Comment, Error, {commentId: string; text: string}> {
+  const {api} = useAccount();
+  return useMutation({
+    mutationFn: ({commentId, text}) => api.putComment(noteId, commentId, text),
+    onSuccess: useRefreshNote(noteId),
+    onError: useErrorToast(),
+  });
+}
+
+export function useDeleteComment(noteId: string): UseMutationResult<void, Error, string> {
+  const {api} = useAccount();
+  return useMutation({
+    mutationFn: (commentId) => api.deleteComment(noteId, commentId),
+    onSuccess: useRefreshNote(noteId),
+    onError: useErrorToast(),
+  });
+}

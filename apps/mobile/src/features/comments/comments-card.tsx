@@ -1,0 +1,52 @@
+import {useMutation} from '@tanstack/react-query';
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../ui/button.tsx';
+import {Card} from '../../ui/card.tsx';
+import {LoadingState} from '../../ui/loading-state.tsx';
+import type {TextFieldProps} from '../../ui/text-field.tsx';
+import {Text} from '../../ui/text.tsx';
+import {useAccount, useLocalQuery} from '../account/account-context.ts';
+import {LoadMoreButton} from '../community/load-more-button.tsx';
+import {CommentComposer} from './comment-composer.tsx';
+import {useComments} from './comment-queries.ts';
+import {CommentRow} from './comment-row.tsx';
+
+interface CommentsCardProps {
+  noteId: string;
+  isNoteOwner: boolean;
+  inputRef?: TextFieldProps['ref'];
+}
+
+export function CommentsCard({noteId, isNoteOwner, inputRef}: CommentsCardProps): ReactElement {
+  const {t} = useTranslation('community');
+  const query = useComments(noteId);
+  const comments = query.data?.pages.flatMap((page) => page.items);
+  useMarkCommentsRead(noteId, comments?.[0]?.id);
+  return (
+    <Card title={t('comments.title')}>
+      <CommentComposer noteId={noteId} inputRef={inputRef} />
+      {comments?.map((comment) => (
+        <CommentRow key={comment.id} comment={comment} isNoteOwner={isNoteOwner} />
+      ))}
+      {comments?.length === 0 && <Text color="textSecondary">{t('comments.empty')}</Text>}
+      {query.isLoading && <LoadingState />}
+      {query.isLoadingError && <Button variant="text" label={t('comments.retry')} onPress={query.refetch} />}
+      <LoadMoreButton query={query} />
+    </Card>
+  );
+}
+
+/** A failure leaves the note marked as unread, so the next visit tries again. */
+function useMarkCommentsRead(noteId: string, newestCommentId: string | undefined): void {
+  const {api} = useAccount();
+  const hasUnreadComments = useLocalQuery(({notes}) => (notes.getNote(noteId)?.unreadCommentCount ?? 0) > 0);
+  const {mutate: markRead} = useMutation({
+    mutationFn: (commentId: string) => api.markCommentsRead(noteId, commentId),
+  });
+  useEffect(() => {
+    if (hasUnreadComments && newestCommentId !== undefined) {
+      markRead(newestCommentId);
+    }
+  }, [hasUnreadComments, markRead, newestCommentId]);
+}

@@ -10,5 +10,5 @@ export interface AccountContext {
   database: Database;
   http: HttpClient;
   photoFiles: PhotoFiles;
-  saveRejections: Emitter<ErrorCode>;
+  rejections: Emitter<ErrorCode>;
 }

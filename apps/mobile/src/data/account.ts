@@ -8,7 +8,7 @@ import type {DealType, DecisionStatus, Visibility} from '@viewing-notes/domain/n
 import type {Unsubscribe} from '../platform/device-services.ts';
 import type {ImageLocator} from '../platform/storage-services.ts';
 import type {ApiClient} from './api/api-client.ts';
-import type {Draft, LocalNote, LocalSave, Preferences, Rejection} from './local-records.ts';
+import type {Draft, LocalNote, LocalSave, Preferences} from './local-records.ts';
 
 /** Prices sort ascending and the others descending. Null sorts last. */
 export const NOTE_SORTS = ['newest', 'price', 'score', 'pricePerPing', 'viewedOn'] as const;
@@ -83,8 +83,6 @@ export interface SettingsStore {
   getProfile(): Profile;
   /** Applies at once and goes through the outbox. */
   updateProfile(update: ProfileUpdate): void;
-  /** Why the server refused the last edit of `field`, which `getProfile` then no longer includes. */
-  getProfileRejection(field: keyof ProfileUpdate): Rejection | null;
   getPreferences(): Preferences;
   updatePreferences(update: Partial<Preferences>): void;
   /** The last fetched config, or the bundled defaults. */
@@ -96,7 +94,7 @@ export interface SettingsStore {
 /** Keeps API responses for offline use, such as the last Explore page. The oldest entries are evicted. */
 export interface ResponseCache {
   getResponse<Value>(key: string): Value | undefined;
-  /** Never throws: a response that cannot be stored is not cached. */
+  /** Does not change the account's version, and never throws: a response that cannot be stored is skipped. */
   setResponse(key: string, value: unknown): void;
 }
 
@@ -116,6 +114,8 @@ export interface SyncController {
   /** Resolves when no sync or photo transfer is running. It does not wait for a scheduled retry. */
   waitUntilIdle(): Promise<void>;
   getStatus(): SyncStatus;
+  /** Reports each save, memo or profile edit that the server refused. It is rolled back, except for a memo. */
+  subscribeToRejections(onRejection: (code: ErrorCode) => void): Unsubscribe;
 }
 
 /**

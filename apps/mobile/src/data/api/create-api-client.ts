@@ -6,7 +6,9 @@ import {createPageSchema} from '@viewing-notes/domain/api/pagination';
 import {priceReferenceSchema} from '@viewing-notes/domain/api/prices';
 import {reportReceiptSchema} from '@viewing-notes/domain/api/reports';
 import {authorSchema, profileSchema, userSchema, type Profile} from '@viewing-notes/domain/api/users';
+import type {SyncController} from '../account.ts';
 import type {AccountContext} from '../account-context.ts';
+import {findEntry} from '../outbox/outbox-rows.ts';
 import {writeSetting} from '../settings/setting-rows.ts';
 import type {ApiClient} from './api-client.ts';
 import type {HttpRequest} from './http-client.ts';
@@ -14,11 +16,11 @@ import type {HttpRequest} from './http-client.ts';
 const commentPageSchema = createPageSchema(commentSchema);
 const authorPageSchema = createPageSchema(authorSchema);
 
-export function createApiClient({http, database}: AccountContext, requestSync: () => void): ApiClient {
+export function createApiClient({http, database}: AccountContext, sync: SyncController): ApiClient {
   /** For requests that change locally stored records, such as a note's comment count or a save's availability. */
   async function syncAfterResponse<Result>(response: Promise<Result>): Promise<Result> {
     const result = await response;
-    requestSync();
+    void sync.syncNow();
     return result;
   }
 
@@ -36,13 +38,14 @@ export function createApiClient({http, database}: AccountContext, requestSync: (
       http.requestJson({method: isLiked ? 'PUT' : 'DELETE', path: `/v1/notes/${noteId}/like`}, likeStateSchema),
     fetchComments: (noteId, cursor) =>
       http.requestJson({method: 'GET', path: `/v1/notes/${noteId}/comments`, query: {cursor}}, commentPageSchema),
-    putComment: (noteId, commentId, text) =>
-      syncAfterResponse(
-        http.requestJson(
-          {method: 'PUT', path: `/v1/notes/${noteId}/comments/${commentId}`, json: {text}},
-          commentSchema,
-        ),
-      ),
+    async putComment(noteId, commentId, text) {
+      // The comment must appear under the name that the user has just chosen.
+      if (findEntry(database, 'displayName', 'profile')) {
+        await sync.syncNow();
+      }
+      const path = `/v1/notes/${noteId}/comments/${commentId}`;
+      return syncAfterResponse(http.requestJson({method: 'PUT', path, json: {text}}, commentSchema));
+    },
     deleteComment: (noteId, commentId) =>
       syncAfterResponse(http.requestNoContent({method: 'DELETE', path: `/v1/notes/${noteId}/comments/${commentId}`})),
     markCommentsRead: (noteId, commentId) =>

@@ -20,7 +20,7 @@ const looseErrorResponseSchema = errorResponseSchema.loose();
 export interface HttpRequest {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
-  /** Null and undefined values are omitted. */
+  /** Null, undefined and empty values are omitted. */
   query?: Record<string, string | number | null | undefined>;
   json?: unknown;
   /** A local image file to send as the body. */
@@ -93,8 +93,8 @@ export function createHttpClient(
 
 function formatQuery(query: HttpRequest['query'] = {}): string {
   const parameters = Object.entries(query)
-    .filter(([, value]) => value !== null && value !== undefined)
-    .map(([name, value]): [string, string] => [name, String(value)]);
+    .map(([name, value]): [string, string] => [name, String(value ?? '')])
+    .filter(([, value]) => value !== '');
   return parameters.length > 0 ? `?${new URLSearchParams(parameters)}` : '';
 }
 

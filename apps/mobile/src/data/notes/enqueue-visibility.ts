@@ -1,7 +1,7 @@
 import type {Visibility} from '@viewing-notes/domain/notes/note-enums';
 import {createId} from '../create-id.ts';
 import type {Database} from '../database/database.ts';
-import {deleteEntries, findEntry, insertEntry} from '../outbox/outbox-rows.ts';
+import {clearRejection, deleteEntries, findEntry, insertEntry} from '../outbox/outbox-rows.ts';
 import {getChosenVisibility, mayExistOnServer, type NoteRecord} from './note-rows.ts';
 
 export function enqueueVisibility(database: Database, note: NoteRecord, visibility: Visibility): void {
@@ -24,5 +24,7 @@ function enqueueUnpublish(database: Database, note: NoteRecord): void {
   if (mayExistOnServer(database, note)) {
     const baseVisibilityRevision = note.serverState.visibilityRevision;
     insertEntry(database, note.id, 'unpublish', {baseVisibilityRevision, mutationId: createId(), mayBePublic});
+    // Content that was refused as public text is acceptable in a private note.
+    clearRejection(database, note.id, 'content');
   }
 }

@@ -15,6 +15,8 @@ export interface NoteServerState extends EngagementCounts {
   revision: number;
   visibility: Visibility;
   visibilityRevision: number;
+  /** True while the visibility comes from the response to a switch, which may have overtaken a push or a pull. */
+  isVisibilityFromSwitch: boolean;
   hidden: boolean;
   unreadCommentCount: number;
   photoIds: string[];
@@ -25,6 +27,7 @@ export const INITIAL_SERVER_STATE: NoteServerState = {
   revision: 0,
   visibility: 'private',
   visibilityRevision: 0,
+  isVisibilityFromSwitch: false,
   hidden: false,
   likeCount: 0,
   saveCount: 0,

@@ -2,7 +2,7 @@ import type {NoteStore} from '../account.ts';
 import type {AccountContext} from '../account-context.ts';
 import type {Database} from '../database/database.ts';
 import {deleteDraft} from '../drafts/draft-rows.ts';
-import {deleteEntries, deleteEntry, findEntry, insertEntry, updateEntry} from '../outbox/outbox-rows.ts';
+import {clearRejection, deleteEntries, deleteEntry, findEntry, insertEntry} from '../outbox/outbox-rows.ts';
 import {deleteSaveRow} from '../saves/save-rows.ts';
 import {enqueueVisibility} from './enqueue-visibility.ts';
 import {getLocalNote} from './get-local-note.ts';
@@ -53,10 +53,7 @@ function deleteNote(database: Database, noteId: string): void {
 }
 
 function clearRejections(database: Database, noteId: string): void {
-  const contentEntry = findEntry(database, noteId, 'content');
-  if (contentEntry) {
-    updateEntry(database, {...contentEntry, rejection: null});
-  }
+  clearRejection(database, noteId, 'content');
   const publishEntry = findEntry(database, noteId, 'publish');
   if (publishEntry?.rejection) {
     deleteEntry(database, publishEntry.id);

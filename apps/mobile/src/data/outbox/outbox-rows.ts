@@ -84,6 +84,13 @@ export function updateEntry(database: Database, {id, data, rejection}: OutboxEnt
   ]);
 }
 
+export function clearRejection(database: Database, recordId: string, kind: OutboxKind): void {
+  database.executeStatement("UPDATE outbox SET rejection_json = 'null' WHERE record_id = ? AND kind = ?", [
+    recordId,
+    kind,
+  ]);
+}
+
 export function incrementFailureCount(database: Database, entryId: number): void {
   database.executeStatement('UPDATE outbox SET failure_count = failure_count + 1 WHERE id = ?', [entryId]);
 }

@@ -12,7 +12,7 @@ import {deleteEntries, findEntry, insertEntry, updateEntry} from '../outbox/outb
 import {deleteSaveRow, listSavedNoteIds, readSave, writeSave} from './save-rows.ts';
 
 export function createSaveStore(context: AccountContext, requestSync: () => void): SaveStore {
-  const {database, saveRejections} = context;
+  const {database, rejections} = context;
 
   function commitSaveChange(applyChange: () => void): void {
     database.runTransaction(applyChange);
@@ -47,7 +47,7 @@ export function createSaveStore(context: AccountContext, requestSync: () => void
         database.runTransaction(() => writeSave(database, {...save, note}));
       }
     },
-    subscribeToRejections: saveRejections.subscribe,
+    subscribeToRejections: rejections.subscribe,
   };
 }
 

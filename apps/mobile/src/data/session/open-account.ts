@@ -68,9 +68,9 @@ export async function openAccount(
     database,
     http: createHttpClient(services, {sessionToken, signal, onUnauthenticated}),
     photoFiles: createPhotoFiles(services, database, getPhotoDirectory(userId)),
-    saveRejections: createEmitter(),
+    rejections: createEmitter(),
   };
-  const sync = createSyncController(context, {
+  const sync = createSyncController(context, services.network, {
     signal,
     onFailureChange: notifyChange,
     reportError: (error) => services.crashReports.reportError(error),
@@ -78,18 +78,13 @@ export async function openAccount(
   const requestSync = (): void => void sync.syncNow();
 
   const orphanDeletion = context.photoFiles.deleteOrphanedFiles();
-  const unsubscribeFromNetwork = services.network.subscribe(() => {
-    if (services.network.isOnline()) {
-      requestSync();
-    }
-  });
-  signal.addEventListener('abort', () => unsubscribeFromNetwork());
+  signal.addEventListener('abort', services.network.subscribe(requestSync));
   requestSync();
 
   return {
     account: {
       userId,
-      api: createApiClient(context, requestSync),
+      api: createApiClient(context, sync),
       notes: createNoteStore(context, requestSync),
       drafts: createDraftStore(database),
       photos: createPhotoStore(context, requestSync),

@@ -1,5 +1,5 @@
 import {DEFAULT_REMOTE_CONFIG, remoteConfigSchema} from '@viewing-notes/domain/api/config';
-import {profileUpdateSchema, type Profile, type ProfileUpdate, type User} from '@viewing-notes/domain/api/users';
+import {profileUpdateSchema, type Profile, type User} from '@viewing-notes/domain/api/users';
 import {DEFAULT_COST_SETTINGS} from '@viewing-notes/domain/notes/cost-settings';
 import type {SettingsStore} from '../account.ts';
 import type {AccountContext} from '../account-context.ts';
@@ -22,7 +22,6 @@ export function createSettingsStore(
 ): SettingsStore {
   return {
     getProfile: () => buildProfile(database, readSetting(database, 'user') ?? initialUser),
-    getProfileRejection: (field) => findEntry(database, field, 'profile')?.rejection ?? null,
     updateProfile(update) {
       const validUpdate = profileUpdateSchema.parse(update);
       database.runTransaction(() => {
@@ -51,18 +50,13 @@ export function createSettingsStore(
 }
 
 function buildProfile(database: Database, user: User): Profile {
-  const {displayName} = getPendingUpdate(database, 'displayName');
-  const {defaultVisibility = user.defaultVisibility} = getPendingUpdate(database, 'defaultVisibility');
+  const displayName = findEntry(database, 'displayName', 'profile')?.data.displayName;
+  const defaultVisibility = findEntry(database, 'defaultVisibility', 'profile')?.data.defaultVisibility;
   return {
     ...user,
     ...countNotes(database),
-    defaultVisibility,
+    defaultVisibility: defaultVisibility ?? user.defaultVisibility,
     displayName: displayName ?? user.displayName,
     isDisplayNameConfirmed: user.isDisplayNameConfirmed || displayName !== undefined,
   };
-}
-
-function getPendingUpdate(database: Database, field: keyof ProfileUpdate): ProfileUpdate {
-  const entry = findEntry(database, field, 'profile');
-  return entry && !entry.rejection ? entry.data : {};
 }

@@ -8,8 +8,6 @@ import {listEntries} from '../outbox/outbox-rows.ts';
 
 const DESCRIPTION_FIELDS = homeDescriptionSchema.keyof().options;
 
-type VisibilityState = Pick<NoteServerState, 'visibility' | 'visibilityRevision'>;
-
 export function toNoteContent(serverNote: OwnNote): NoteContent {
   return {
     ...pick(serverNote, DESCRIPTION_FIELDS),
@@ -19,18 +17,16 @@ export function toNoteContent(serverNote: OwnNote): NoteContent {
 }
 
 export function toServerState(serverNote: OwnNote, previousState: NoteServerState): NoteServerState {
+  // Without a concurrent switch, a lower revision means that the server was restored from a backup, and it applies.
+  const isVisibilityStale =
+    previousState.isVisibilityFromSwitch && serverNote.visibilityRevision < previousState.visibilityRevision;
   return {
     ...pick(serverNote, 'revision', 'hidden', 'likeCount', 'saveCount', 'commentCount', 'unreadCommentCount'),
-    ...pickNewerVisibility(serverNote, previousState),
+    ...pick(isVisibilityStale ? previousState : serverNote, 'visibility', 'visibilityRevision'),
+    isVisibilityFromSwitch: false,
     photoIds: serverNote.photos.map(({id}) => id),
     uploadedPhotoIds: serverNote.photos.filter(({uploadState}) => uploadState === 'uploaded').map(({id}) => id),
   };
-}
-
-/** A switch to private runs concurrently with the other requests, so responses can arrive out of order. */
-export function pickNewerVisibility(received: VisibilityState, stored: VisibilityState): VisibilityState {
-  const newerState = received.visibilityRevision >= stored.visibilityRevision ? received : stored;
-  return pick(newerState, 'visibility', 'visibilityRevision');
 }
 
 /** Removes a note that another device deleted. Content or photos that the server never received become a draft. */

@@ -34,6 +34,9 @@ export async function pushContent({database, http}: AccountContext, entry: Outbo
       rebaseNote(database, entry, {note, baseContent: entry.data.baseValue, serverNote});
     } else if (result.code === 'note_deleted') {
       applyNoteTombstone(database, noteId);
+    } else if (result.code === 'not_found' && entry.data.baseRevision > 0) {
+      // The server has neither the note nor a tombstone, so it was restored from an earlier backup.
+      updateEntry(database, {...entry, data: {...entry.data, baseRevision: 0, sent: null}});
     } else {
       const rejection = isEqual(note.content, sent.value) ? toRejection(result) : null;
       updateEntry(database, {...entry, data: {...entry.data, sent: null}, rejection});

@@ -9,7 +9,7 @@ import {writeSetting} from '../settings/setting-rows.ts';
 import {pushContent} from './push-content.ts';
 import {pushSave, pushSaveRemoval} from './push-save.ts';
 import {pushPublish, pushUnpublish} from './push-visibility.ts';
-import {ignoreMissingRecord, returnRefusal, toRejection} from './rejection.ts';
+import {ignoreMissingRecord, returnRefusal} from './rejection.ts';
 import {uploadPhoto} from './transfer-photos.ts';
 
 /** An entry waits while its record has an entry of one of these kinds, even a rejected one. */
@@ -63,16 +63,17 @@ async function pushDeletion({database, http}: AccountContext, entry: OutboxEntry
   database.runTransaction(() => deleteEntry(database, entry.id));
 }
 
-async function pushProfile({database, http}: AccountContext, entry: OutboxEntry<'profile'>): Promise<void> {
+async function pushProfile({database, http, rejections}: AccountContext, entry: OutboxEntry<'profile'>): Promise<void> {
   const result = await http
     .requestJson({method: 'PATCH', path: '/v1/me', json: entry.data}, userSchema)
     .catch(returnRefusal);
+  if (result instanceof ApiError) {
+    database.runTransaction(() => deleteEntry(database, entry.id));
+    rejections.emit(result.code);
+    return;
+  }
   database.runTransaction(() => {
-    if (result instanceof ApiError) {
-      updateEntry(database, {...entry, rejection: toRejection(result)});
-    } else {
-      writeSetting(database, 'user', result);
-      deleteEntry(database, entry.id);
-    }
+    writeSetting(database, 'user', result);
+    deleteEntry(database, entry.id);
   });
 }

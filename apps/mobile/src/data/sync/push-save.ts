@@ -13,7 +13,7 @@ type SaveEntry = OutboxEntry<'save'>;
 
 const NEW_SAVE_DATA: SaveEntry['data'] = {baseRevision: 0, baseValue: '', sent: null};
 
-export async function pushSave({database, http, saveRejections}: AccountContext, entry: SaveEntry): Promise<void> {
+export async function pushSave({database, http, rejections}: AccountContext, entry: SaveEntry): Promise<void> {
   const noteId = entry.recordId;
   const sent = entry.data.sent ?? {mutationId: createId(), value: readSave(database, noteId)?.memo ?? ''};
   database.runTransaction(() => updateEntry(database, {...entry, data: {...entry.data, sent}}));
@@ -36,7 +36,7 @@ export async function pushSave({database, http, saveRejections}: AccountContext,
     database.runTransaction(() => updateEntry(database, {...entry, data: {...entry.data, sent: null}}));
   } else {
     database.runTransaction(() => rejectSave(database, entry, save, result));
-    saveRejections.emit(result.code);
+    rejections.emit(result.code);
   }
 }
 

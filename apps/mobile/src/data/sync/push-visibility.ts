@@ -6,7 +6,6 @@ import type {Database} from '../database/database.ts';
 import {readNote, writeNote} from '../notes/note-rows.ts';
 import type {OutboxEntry} from '../outbox/outbox-entry.ts';
 import {deleteEntry, listEntries, updateEntry} from '../outbox/outbox-rows.ts';
-import {pickNewerVisibility} from './apply-server-note.ts';
 import {ignoreMissingRecord, returnRefusal, toRejection} from './rejection.ts';
 
 type SwitchEntry = OutboxEntry<'publish' | 'unpublish'>;
@@ -59,8 +58,11 @@ function acknowledgeSwitch(database: Database, entry: SwitchEntry, serverNote: O
 /** Ignores the response's content, which may be older than what a concurrent pull has stored. */
 function storeVisibility(database: Database, noteId: string, serverNote: OwnNote | null): void {
   const note = readNote(database, noteId);
-  if (note) {
-    const visibilityState = pickNewerVisibility(serverNote ?? note.serverState, note.serverState);
-    writeNote(database, {...note, serverState: {...note.serverState, ...visibilityState}});
+  if (!note) {
+    return;
   }
+  const {visibility, visibilityRevision} =
+    serverNote && serverNote.visibilityRevision > note.serverState.visibilityRevision ? serverNote : note.serverState;
+  const serverState = {...note.serverState, visibility, visibilityRevision, isVisibilityFromSwitch: true};
+  writeNote(database, {...note, serverState});
 }

@@ -1,5 +1,7 @@
+import type {NetworkService} from '../../platform/device-services.ts';
 import type {SyncController} from '../account.ts';
 import type {AccountContext} from '../account-context.ts';
+import {NetworkError} from '../api/api-errors.ts';
 import {countPendingRecords} from '../outbox/outbox-rows.ts';
 import {pullChanges} from './pull-changes.ts';
 import {pushEntry} from './push-entry.ts';
@@ -15,6 +17,7 @@ const RECORD_KINDS = ['content', 'publish', 'deletion', 'save', 'save_removal', 
  */
 export function createSyncController(
   context: AccountContext,
+  network: NetworkService,
   options: Omit<SyncWorkerOptions, 'onRetryDue'>,
 ): SyncController {
   const {database} = context;
@@ -25,7 +28,7 @@ export function createSyncController(
     () => pushOutbox(database, ['unpublish'], (entry) => pushEntry(context, entry)),
     workerOptions,
   );
-  const recordWorker = createSyncWorker(() => syncRecords(context), workerOptions);
+  const recordWorker = createSyncWorker(() => syncRecords(context, network), workerOptions);
   const thumbnailWorker = createSyncWorker(() => downloadThumbnails(context), workerOptions);
   const uploadWorker = createSyncWorker(
     () =>
@@ -65,11 +68,15 @@ export function createSyncController(
       pendingCount: countPendingRecords(database),
       failure: privacyWorker.getFailure() ?? recordWorker.getFailure() ?? uploadWorker.getFailure(),
     }),
+    subscribeToRejections: context.rejections.subscribe,
   };
 }
 
 /** Pushes and pulls never overlap, so each response describes a record at least as new as the stored one. */
-async function syncRecords(context: AccountContext): Promise<void> {
+async function syncRecords(context: AccountContext, network: NetworkService): Promise<void> {
+  if (!network.isOnline()) {
+    throw new NetworkError('the device is offline');
+  }
   try {
     await pushOutbox(context.database, RECORD_KINDS, (entry) => pushEntry(context, entry));
   } catch (error) {

@@ -15,6 +15,8 @@ runBuildScript(() => {
 // Metro serves the repository's source, so it stays on the loopback interface unless the dev API leaves it too.
 if (command === 'start' && !process.env.LISTEN_HOST) {
   process.argv.push('--localhost');
+  // Without an explicit host name, --localhost answers 403 to the Android emulator, whose Host header is 10.0.2.2.
+  process.env.REACT_NATIVE_PACKAGER_HOSTNAME ??= 'localhost';
 }
 
 // The CLI reads process.argv. It runs in this process, so that it receives the signals that stop the script.

@@ -18,6 +18,7 @@ export interface AdCell {
 type Fragment = Pick<AdCell, 'text' | 'box'>;
 
 const MIN_CONFIDENCE = 0.5;
+const MAX_COST_SIZE_RATIO = 1.6;
 
 // Gaps are in text heights.
 const MAX_UNIT_GAP = 8;
@@ -114,7 +115,10 @@ function attachLabels(fragments: Fragment[]): void {
       if (label === undefined) {
         return;
       }
-      const value = listNeighbors(index, label).find((neighbor) => neighbor && isUnlabeledValue(neighbor.text, label));
+      const value = listNeighbors(index, label).find(
+        (neighbor) =>
+          neighbor && isUnlabeledValue(neighbor.text, label) && !isHeadlineBesideTag(neighbor, fragment, label),
+      );
       if (value !== undefined) {
         value.text = `${label.text}:${value.text}`;
         fragment.text = fragment.text.slice(0, -label.text.length).trim();
@@ -149,6 +153,11 @@ function listStackedNeighbors(fragments: Fragment[], index: number, label: Label
   }
   const isBelowFirst = below !== undefined && measureGap(box, below.box) <= measureGap(box, above.box) + GAP_TOLERANCE;
   return isBelowFirst ? [below, above] : [above, below];
+}
+
+/** A cost is never in much larger text than its label; that is the price beside a tag such as 車位. */
+function isHeadlineBesideTag(value: Fragment, tag: Fragment, {role}: Label): boolean {
+  return role !== 'unitPrice' && COST_ROLES.includes(role) && value.box.height > MAX_COST_SIZE_RATIO * tag.box.height;
 }
 
 function isUnlabeledValue(text: string, label: Label): boolean {

@@ -36,6 +36,8 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d ?)[圷呯抨評秤枰]|(?<=\d\.\d{1,3})平(?![方米面車])/g, '坪'],
   // An area without a unit that ran into the next item, as in 28.153房 and 28.1510/15樓.
   [/(?<=\d\.\d{1,2})(?=[1-9]房)|(?<=\d\.\d\d)(?=[1-9]\d?(?:~\d{1,2})?[F樓]?\/\d)/g, ' '],
+  // 廳 has so many strokes that small text loses it.
+  [/(?<=\d房\d)(?!室)[\u3400-\u9FFF]?(?=\d衛)/g, '廳'],
   // 建坪 also serves as a unit.
   [/(?<=\d) ?建坪(?![ :數約]{0,3}\d)/g, '坪(建坪)'],
   // Justified labels, such as 屋 齡 and 管 理 費.

@@ -26,15 +26,15 @@ const ARABIC_NUMERAL =
 const CHINESE_NUMERAL = '[一二兩三四五六七八九十]{1,3}[萬千][零一二兩三四五六七八九十百千萬]{0,7}(?![房廳])';
 const AMOUNT_PATTERN = new RegExp(
   `((?:ntd?|twd)[ .]?\\$? ?|\\$ ?)?(?<!\\d[,.]?)(${ARABIC_NUMERAL}|${CHINESE_NUMERAL})( ?[元塊])?` +
-    '( ?(?:[/每]|(?<=元)[1l|]?) ?(?:月(?![租付繳])|mo))?',
+    '( ?(?:/|(?<=元)[1l|]?) ?(?:月(?![租付繳])|mo)| ?每月(?! ?[:\\d\\u3400-\\u9FFF]))?',
   'g',
 );
 
 const OTHER_UNIT_PATTERN =
-  /^ ?(?:[%坪年號巷弄戶樓層筆件次人米吋]|m2|公[尺里分]|平方|分鐘|以[下內上]|\/ ?(?:度|年|季|天|日|晚|人|半年|學期))/;
+  /^ ?(?:[%年號巷弄戶層筆件次人米吋]|坪(?!數)|樓(?![層別高])|m2|公[尺里分]|平方|分鐘|以[下內上]|\/ ?(?:度|年|季|天|日|晚|人|半年|學期))/;
 const OTHER_PURPOSE_PATTERN =
-  /^ ?(?:以[下內上]|[/一每] ?(?:度|年|季|天|日|晚|半年|學期))|^(?:精?裝[潢修]|人|次|瀏覽|禮|液晶| ?電視)/;
-const PER_PING_PATTERN = /^ ?[/每] ?(?:建?坪|m2|p)|^[1l|一]?坪(?!數)|^\/$/;
+  /^ ?(?:以[下內上]|\/ ?(?:度|年|季|天|日|晚|半年|學期))|^(?:精?裝[潢修]|人|次|瀏覽|禮|液晶| ?電視)/;
+const PER_PING_PATTERN = /^ ?\/ ?(?:坪(?!數)|m2|p)|^ ?每坪(?![ :約單價]{0,4}\d)|^[1l|一]?坪(?!數)|^\/$/;
 const RANGE_START_PATTERN = /^ ?[~\-至到] ?\$?\d[\d,.]{0,9}(?:\d{3}|,\d{3}| ?[萬k])/;
 const RANGE_END_PATTERN = /\d ?[萬元k]? ?[~\-至到] ?$/;
 // A recognizer often reads the comma of 18,000 as a dot. 1.245億 and 2.125萬/月 are real decimals.
@@ -48,11 +48,6 @@ export function findAmounts(cells: readonly AdCell[]): Amount[] {
 
 export function isPriceRole(role: LabelRole | undefined): boolean {
   return role !== undefined && PRICE_ROLES.includes(role);
-}
-
-/** Tells whether a price per ping in `unitPrices` confirms the total price and area. */
-export function isConsistentWithUnitPrice(price: number, areaPing: number, unitPrices: readonly number[]): boolean {
-  return unitPrices.some((unitPrice) => Math.abs((unitPrice * areaPing) / price - 1) < 0.01);
 }
 
 function parseAmountMention(mention: Mention): Amount | null {

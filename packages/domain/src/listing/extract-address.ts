@@ -31,7 +31,7 @@ const HAN_PATTERN = /[\u3400-\u9FFF]/;
 // A recognizer can read the hyphen of 永和區-中正路 as 一.
 const STREET_SEPARATOR_PATTERN = /^[ \-|/,>:~.]{1,3}|^一(?=[\u3400-\u9FFF]{2,4}[路街])(?![心德])/;
 const HOUSE_NUMBER_PATTERN =
-  /^(?: ?\d{1,3} ?弄)?(?: ?\d{1,4}(?:[之-]\d{1,3})? ?號(?:之\d{1,2})?(?:\d{1,2}樓(?:之\d{1,2})?)?)?/;
+  /^(?: ?\d{1,3} ?弄)?(?: ?\d{1,4}(?:[之-]\d{1,3})? ?號(?:之\d{1,2})?(?: ?\d{1,2} ?樓(?! ?\/)(?:之\d{1,2})?)?)?/;
 // 東區 is also a quarter of Taipei, and 新社區 and 大社區 also mean a new and a large housing complex.
 const COMMON_WORD_DISTRICT_PATTERN = /^.區$|[社市園]區$/;
 const NEARBY_PATTERN = /(?:[近鄰往到距達]|直通)$/;

@@ -33,14 +33,13 @@ const TOTAL_SCORES: Partial<Record<LabelRole, number | null>> = {
   parking: null,
 };
 const SCORES = {unlabeled: 10, afterFeature: 7, confirmed: 8, standalone: 2, decimal: 1};
-const MAX_PARKING_AREA_PING = 60;
+const MAX_USUAL_PARKING_AREA_PING = 25;
+const MAX_PARKING_SHARE = 0.6;
 
 export function findAreas(cells: readonly AdCell[]): Area[] {
   return findMentions(cells, AREA_PATTERN).flatMap((mention) => {
     const [numeral = '', unit] = mention.groups;
-    const label = [mention.label, mention.trailingLabel].find(
-      (candidate) => candidate && candidate.role in TOTAL_SCORES,
-    );
+    const label = findAreaLabel(mention);
     const isRange = RANGE_START_PATTERN.test(mention.textAfter) || RANGE_END_PATTERN.test(mention.textBefore);
     if (isRange || (unit === undefined && !isAreaWithoutUnit(mention))) {
       return [];
@@ -59,10 +58,14 @@ export function extractAreas(
 ): Pick<ListingFields, 'areaPing' | 'interiorAreaPing' | 'parkingAreaPing'> {
   const totalCandidates = areas.flatMap((area) => {
     const score = scoreTotalArea(area);
-    return score === null ? [] : [{value: area.value, score: score + (isConfirmed(area.value) ? SCORES.confirmed : 0)}];
+    // The price per ping also restores a decimal point that the recognizer missed.
+    const divisors = Number.isInteger(area.value) && area.value > 100 ? [1, 10, 100] : [1];
+    const confirmedValue = divisors.map((divisor) => area.value / divisor).find(isConfirmed);
+    const bonus = confirmedValue === undefined ? 0 : SCORES.confirmed;
+    return score === null ? [] : [{value: confirmedValue ?? area.value, score: score + bonus}];
   });
   const areaPing = roundArea(selectBestValue(totalCandidates));
-  const maxParkingArea = Math.min(MAX_PARKING_AREA_PING, (areaPing ?? Infinity) * 0.6);
+  const maxParkingArea = (areaPing ?? Infinity) * MAX_PARKING_SHARE;
   const parkingAreaPing = roundArea(
     findLabeledArea(
       areas.filter(({value}) => value < maxParkingArea),
@@ -75,6 +78,14 @@ export function extractAreas(
   return {areaPing, interiorAreaPing, parkingAreaPing};
 }
 
+/** After a space, the name of a part starts the next item, as in 8坪 陽臺. */
+function findAreaLabel({label, trailingLabel, textAfter}: Mention): Label | undefined {
+  const isNextItem = /^ [^(]/.test(textAfter) && trailingLabel?.role !== 'totalArea';
+  return [label, isNextItem ? undefined : trailingLabel].find(
+    (candidate) => candidate && candidate.role in TOTAL_SCORES,
+  );
+}
+
 /** `車位 1` and `陽臺 2` are counts, so the number of a part needs decimals or a label that says 坪 or 面積. */
 function isAreaWithoutUnit({label, text, textAfter}: Mention): boolean {
   if (label === undefined || !(label.role in TOTAL_SCORES) || OTHER_UNIT_PATTERN.test(textAfter)) {
@@ -83,9 +94,10 @@ function isAreaWithoutUnit({label, text, textAfter}: Mention): boolean {
   return text.includes('.') || /坪|面積|權狀/.test(label.text);
 }
 
-function scoreTotalArea({mention, label}: Area): number | null {
+function scoreTotalArea({mention, label, value}: Area): number | null {
   let labelScore = label === undefined ? SCORES.unlabeled : (TOTAL_SCORES[label.role] ?? null);
-  if (label?.isFeature && (label.text.endsWith(' ') || label.role === 'parking')) {
+  const isDoubtfulParking = label?.role === 'parking' && (label.isFeature || value > MAX_USUAL_PARKING_AREA_PING);
+  if (isDoubtfulParking || (label?.isFeature && label.text.endsWith(' '))) {
     labelScore = SCORES.afterFeature;
   }
   if (labelScore === null) {

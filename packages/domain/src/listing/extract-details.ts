@@ -94,13 +94,17 @@ export function extractRentalType(cells: readonly AdCell[]): RentalType | null {
 
 /** In a rental ad, a short period without a label is the lease term or the deposit. */
 function isBareAge(mention: Mention, dealType: DealType | null): boolean {
-  const {text, textBefore, phraseLabel} = mention;
+  const {text, textBefore, textAfter, phraseLabel} = mention;
   const isOtherPeriod =
     phraseLabel?.role === 'duration' ||
     phraseLabel?.role === 'otherAmount' ||
     OTHER_PERIOD_PREFIX_PATTERN.test(textBefore) ||
     (dealType === 'rent' && /^[123] ?年|月/.test(text));
-  return /^\d/.test(text) && !isOtherPeriod && (isStandalone(mention) || text.includes('.'));
+  return (
+    /^\d/.test(text) &&
+    !isOtherPeriod &&
+    (isStandalone(mention) || text.includes('.') || /^新?成?屋(?!主)/.test(textAfter))
+  );
 }
 
 /** Counts are stored as integers, so the half bathroom of 1.5衛 is dropped. */

@@ -17,11 +17,11 @@ type Floors = Pick<ListingFields, 'floor' | 'totalFloors'>;
 const COUNT = '(?:\\d{1,3}|[一二三四五六七八九十]{1,3})';
 const LEVEL = `(?:b|地下 ?)?${COUNT}`;
 const UNIT = '(?: ?(?:f(?![a-z])|[樓層]))';
-const NUMBER_START = '(?<![\\d.一二三四五六七八九十])';
+const NUMBER_START = '(?<![\\d.一二三四五六七八九十]|\\d,(?=\\d{3}))';
 const LEVEL_RANGE = `(${LEVEL})${UNIT}?(?: ?[~\\-+至] ?${LEVEL}${UNIT}?)?`;
 const FLOOR_PAIR_PATTERN = new RegExp(
   `${NUMBER_START}(?:${LEVEL_RANGE}|整棟|全棟|頂[樓層]?加蓋?|頂樓)` +
-    `(?: ?/ ?| ?[/(,]? ?(?:總?共|總樓[層高]|總):? ?)(${COUNT})(?![\\d.]| ?[房坪年萬]|,\\d{3})${UNIT}?`,
+    `(?: ?/ ?| ?[/(,]? ?(?:總?共|總樓[層高]|總):? ?)(${COUNT})(?![\\d.]| ?[房廳衛坪年萬人分]|,\\d{3})${UNIT}?`,
   'g',
 );
 const SINGLE_FLOOR_PATTERN = new RegExp(`${NUMBER_START}${LEVEL_RANGE}(?![\\d.](?<![f樓層].))`, 'g');
@@ -30,7 +30,7 @@ const UNIT_PATTERN = /[f樓層棟]/;
 // Floors of parking spaces and shared facilities, heights of buildings, and phrases such as 一層兩戶.
 const OTHER_FLOOR_PREFIX_PATTERN = /(?:[a-z非近]|平面|機械|坡平|車位?[ :]?)$/;
 const OTHER_FLOOR_SUFFIX_PATTERN =
-  /^(?:[有為是設高半中內]|以[上下]|即|就| ?(?:平面|機械|坡|平車|停?車|機車)|透天|別墅|建築|大廳|門廳|垃圾|管理|曬衣|洗衣|健身|[\d一兩二三四]{1,2}戶)/;
+  /^(?:[為是設高半中內]|有(?!電梯|[陽窗對])|以[上下]|即|就| ?(?:平面|機械|坡|平車|停?車|機車)|透天|別墅|建築|大廳|門廳|垃圾|管理|曬衣|洗衣|健身|[\d一兩二三四]{1,2}戶)/;
 const NUMBER_END_PATTERN = /^(?:$|[ ,|(;)/](?![米m坪年萬]))/;
 const ROOFTOP_PATTERN = /頂[樓層]?加蓋|頂加/g;
 

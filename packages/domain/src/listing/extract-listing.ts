@@ -1,20 +1,30 @@
 import {type AdCell, buildAdCells, MAX_AD_TEXT_LENGTH} from './ad-cells.ts';
-import {type Amount, findAmounts, isConsistentWithUnitPrice} from './amounts.ts';
+import {type Amount, findAmounts} from './amounts.ts';
+import type {Mention} from './candidates.ts';
 import {inferDealType, isHomeRequest} from './deal-wording.ts';
 import {extractAddress, type RoadNames} from './extract-address.ts';
-import {extractAreas, findAreas} from './extract-areas.ts';
+import {type Area, extractAreas, findAreas} from './extract-areas.ts';
 import {extractManagementFee, extractParkingPrice} from './extract-costs.ts';
 import {extractBuildingAge, extractBuildingType, extractRentalType, extractRoomCounts} from './extract-details.ts';
 import {extractFloors, extractIsRooftopAddition} from './extract-floors.ts';
-import {listPriceCandidates, selectPrice} from './extract-price.ts';
+import {listPriceCandidates, type PriceEvidence, promoteConfirmedPrices, selectPrice} from './extract-price.ts';
 import {LISTING_FIELD_NAMES, type ListingFields, type TextLine} from './listing-fields.ts';
 import {keepFirstCard, removeAgencyAddresses, removeOtherHomeSections} from './main-listing.ts';
+import {isConsistentWithUnitPrice, isLeadingDigitLost} from './unit-price-checks.ts';
 
 export {MAX_AD_TEXT_LENGTH, type RoadNames};
 
 export interface ExtractionOptions {
   /** Gives the city of a district such as 中山區 when only one of its cities has the ad's road. */
   roadNames?: RoadNames;
+}
+
+interface AdNumbers {
+  amounts: Amount[];
+  areas: Area[];
+  unitPrices: number[];
+  prices: PriceCandidate[];
+  evidence: PriceEvidence;
 }
 
 // Each price is checked against each pair of unit price and area; a fixed count of both keeps that linear.
@@ -26,32 +36,29 @@ const MAX_CROSS_CHECK_COUNT = 8;
  */
 export function extractListing(lines: readonly TextLine[], {roadNames}: ExtractionOptions = {}): ListingFields {
   const adCells = removeAgencyAddresses(removeOtherHomeSections(buildAdCells(lines)));
-  const adText = joinCellTexts(adCells);
-  const adAmounts = findAmounts(adCells);
-  const adAreas = findAreas(adCells);
-  const unitPrices = listUnitPrices(adAmounts);
-  const wordingDealType = inferDealType(adText);
-  const priceCandidates = listPriceCandidates(adAmounts, {
-    wordingDealType,
-    hasArea: adAreas.length > 0,
-    isConfirmed: (total) =>
-      adAreas.slice(0, MAX_CROSS_CHECK_COUNT).some(({value}) => isConsistentWithUnitPrice(total, value, unitPrices)),
-  });
-  const bestPrice = selectPrice(priceCandidates, wordingDealType);
-  if (isHomeRequest(adText, bestPrice !== null)) {
+  const {amounts, areas, unitPrices, prices, evidence} = collectNumbers(adCells);
+  const leadingPrice = selectPrice(prices, evidence.wordingDealType);
+  if (isHomeRequest(joinCellTexts(adCells), leadingPrice !== null)) {
     return Object.fromEntries(LISTING_FIELD_NAMES.map((name) => [name, null])) as ListingFields;
   }
 
-  const cells = bestPrice === null ? adCells : keepFirstCard(adCells, bestPrice, priceCandidates);
+  const cells = leadingPrice === null ? adCells : keepFirstCard(adCells, leadingPrice, prices);
   const cardCells = new Set(cells);
-  const costs = adAmounts.filter((amount) => amount !== bestPrice?.amount && cardCells.has(amount.mention.cell));
-  const areas = adAreas.filter(({mention}) => cardCells.has(mention.cell));
-  const price = bestPrice?.value ?? null;
-  const dealType = bestPrice?.dealType ?? wordingDealType;
+  const isInCard = ({mention}: {mention: Mention}): boolean => cardCells.has(mention.cell);
+  const cardPrices = promoteConfirmedPrices(prices, evidence).filter(({amount}) => isInCard(amount));
+  const bestPrice = selectPrice(cardPrices, evidence.wordingDealType);
+  const costs = amounts.filter((amount) => amount !== bestPrice?.amount && isInCard(amount));
+  const dealType = bestPrice?.dealType ?? evidence.wordingDealType;
+  const areaFields = extractAreas(
+    areas.filter(isInCard),
+    (areaPing) => bestPrice !== null && isConsistentWithUnitPrice(bestPrice.value, areaPing, unitPrices),
+  );
+  const price =
+    bestPrice === null || isLeadingDigitLost(bestPrice.value, areaFields.areaPing, unitPrices) ? null : bestPrice.value;
   return {
     dealType,
     price,
-    ...extractAreas(areas, (areaPing) => price !== null && isConsistentWithUnitPrice(price, areaPing, unitPrices)),
+    ...areaFields,
     ...extractAddress(cells, roadNames),
     ...extractFloors(cells),
     buildingAgeYears: extractBuildingAge(cells, dealType),
@@ -69,9 +76,20 @@ export function extractListingFromText(text: string): ListingFields {
   return extractListing(lineTexts.map((lineText) => ({text: lineText})));
 }
 
-function listUnitPrices(amounts: readonly Amount[]): number[] {
-  const unitPriceAmounts = amounts.filter(({role}) => role === 'unitPrice');
-  return unitPriceAmounts.slice(0, MAX_CROSS_CHECK_COUNT).map(({value}) => value);
+function collectNumbers(cells: readonly AdCell[]): AdNumbers {
+  const amounts = findAmounts(cells);
+  const areas = findAreas(cells);
+  const checkedAreas = areas.slice(0, MAX_CROSS_CHECK_COUNT);
+  const unitPrices = amounts
+    .filter(({role}) => role === 'unitPrice')
+    .slice(0, MAX_CROSS_CHECK_COUNT)
+    .map(({value}) => value);
+  const evidence: PriceEvidence = {
+    wordingDealType: inferDealType(joinCellTexts(cells)),
+    hasArea: areas.length > 0,
+    isConfirmed: (price) => checkedAreas.some(({value}) => isConsistentWithUnitPrice(price, value, unitPrices)),
+  };
+  return {amounts, areas, unitPrices, evidence, prices: listPriceCandidates(amounts, evidence)};
 }
 
 function joinCellTexts(cells: readonly AdCell[]): string {

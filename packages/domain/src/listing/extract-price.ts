@@ -3,11 +3,16 @@ import type {DealType} from '../notes/note-enums.ts';
 import {NOTE_RANGES, type NumberRange} from '../notes/note-limits.ts';
 import {TEN_THOUSAND} from '../text/numerals.ts';
 import {type Amount, isPriceRole} from './amounts.ts';
-import {type Candidate, isInRange, isStandalone} from './candidates.ts';
+import {isInRange, isStandalone} from './candidates.ts';
 import {isSameRow, measureGap} from './cell-geometry.ts';
 
-export interface PriceCandidate extends Candidate<number> {
+interface Price {
   dealType: DealType;
+  value: number;
+}
+
+export interface PriceCandidate extends Price {
+  score: number;
   amount: Amount;
 }
 
@@ -24,6 +29,7 @@ const PLAUSIBLE_PRICES: Record<DealType, NumberRange> = {
   buy: {min: 500_000, max: NOTE_RANGES.price.max},
 };
 const MIN_UNLABELED_SALE_PRICE = 1_000_000;
+const MAX_USUAL_PARKING_PRICE = 5_000_000;
 const MAX_UNLABELED_FEE = 6000;
 const UNMARKED_RENT_RANGE = {min: 3000, max: 200_000};
 
@@ -46,13 +52,22 @@ export function listPriceCandidates(amounts: readonly Amount[], evidence: PriceE
   });
   const largestSize = prices.reduce((size, price) => Math.max(size, getTextSize(price)), 0);
   return prices.map((price) => {
-    const isLargeText = getTextSize(price) >= Math.max(LARGE_TEXT_SIZE, largestSize / LARGE_TEXT_SIZE);
-    const evidenceScore =
-      (isLargeText ? SCORES.largeText : 0) + (evidence.isConfirmed(price.value) ? SCORES.confirmed : 0);
-    return {...price, value: Math.round(price.value), score: scoreNotation(price.amount) + evidenceScore};
+    const sizeScore = getTextSize(price) * LARGE_TEXT_SIZE >= largestSize ? SCORES.largeText : 0;
+    return {...price, value: Math.round(price.value), score: scoreNotation(price.amount) + sizeScore};
   });
 }
 
+/** Raises the score of each price that equals a stated price per ping times a stated area. */
+export function promoteConfirmedPrices(
+  candidates: readonly PriceCandidate[],
+  evidence: PriceEvidence,
+): PriceCandidate[] {
+  return candidates.map((candidate) =>
+    evidence.isConfirmed(candidate.value) ? {...candidate, score: candidate.score + SCORES.confirmed} : candidate,
+  );
+}
+
+/** Selects the price with the highest score, or the reduced price beside it. */
 export function selectPrice(
   candidates: readonly PriceCandidate[],
   wordingDealType: DealType | null,
@@ -106,33 +121,48 @@ function isRangeOfHomes({isRangeEnd, value, mention}: Amount, dealType: DealType
   return isRangeEnd && (dealType === 'buy' || (value % 10_000 === 0 && /[05],?000\D{1,4}$/.test(mention.textBefore)));
 }
 
-function interpretAmount(amount: Amount, evidence: PriceEvidence): {dealType: DealType; value: number} | null {
-  const {value, role, mention} = amount;
-  const isAfterOtherPhrase =
-    mention.label === undefined && amount.isMonthly && /^押金/.test(mention.phraseLabel?.text ?? '');
-  if (role !== undefined && !isPriceRole(role) && !mention.label?.isFeature && !isAfterOtherPhrase) {
+function interpretAmount(amount: Amount, evidence: PriceEvidence): Price | null {
+  const {value, role} = amount;
+  if (isOtherQuantity(amount)) {
     return null;
   }
   if (role === 'rentPrice' || amount.isMonthly) {
     const isFeeLike = role === undefined ? value < MAX_UNLABELED_FEE : !isPriceRole(role);
     return isFeeLike && evidence.wordingDealType === 'buy' ? null : {dealType: 'rent', value};
   }
-  const hasUnit = amount.hasMultiplier || amount.hasCurrency;
-  if (!hasUnit && !isPriceRole(role) && !isBarePrice(amount, evidence)) {
+  if (!amount.hasMultiplier && !amount.hasCurrency && !isPriceRole(role) && !isBarePrice(amount, evidence)) {
     return null;
   }
   if (value >= (role === 'salePrice' ? PLAUSIBLE_PRICES.buy.min : MIN_UNLABELED_SALE_PRICE)) {
     return {dealType: 'buy', value};
   }
-  const isProminent = isPriceRole(role) || mention.cell.relativeSize >= LARGE_TEXT_SIZE;
-  const isSaleLike =
-    role === 'salePrice' || (isProminent && !hasUnit && value < UNMARKED_RENT_RANGE.min && evidence.hasArea);
-  const isSale = evidence.wordingDealType === null ? isSaleLike : evidence.wordingDealType === 'buy';
-  if (isSale || evidence.isConfirmed(value * TEN_THOUSAND)) {
-    const isWanMissing = !amount.hasMultiplier && !mention.text.includes('元');
-    return isWanMissing ? {dealType: 'buy', value: value * TEN_THOUSAND} : null;
+  if (isMultiplierMissing(amount, evidence)) {
+    return {dealType: 'buy', value: value * TEN_THOUSAND};
   }
-  return isInRange(value, UNMARKED_RENT_RANGE) ? {dealType: 'rent', value} : null;
+  return evidence.wordingDealType !== 'buy' && isInRange(value, UNMARKED_RENT_RANGE) ? {dealType: 'rent', value} : null;
+}
+
+/** Tells whether the amount's label certainly names something other than the price. */
+function isOtherQuantity({role, value, isMonthly, mention: {label, phraseLabel}}: Amount): boolean {
+  const isRentAfterDeposit = label === undefined && isMonthly && phraseLabel?.text.startsWith('押金');
+  const isTooHighForParking = role === 'parking' && value > MAX_USUAL_PARKING_PRICE;
+  return role !== undefined && !isPriceRole(role) && !label?.isFeature && !isRentAfterDeposit && !isTooHighForParking;
+}
+
+/** Tables omit the 萬 of a sale price, and a recognizer misses a small 萬 beside large digits. */
+function isMultiplierMissing({value, role, hasMultiplier, mention}: Amount, evidence: PriceEvidence): boolean {
+  if (hasMultiplier || mention.text.includes('元')) {
+    return false;
+  }
+  if (evidence.isConfirmed(value * TEN_THOUSAND)) {
+    return true;
+  }
+  if (evidence.wordingDealType === null) {
+    const isProminent = isPriceRole(role) || mention.cell.relativeSize >= LARGE_TEXT_SIZE;
+    return role === 'salePrice' || (isProminent && evidence.hasArea && value < UNMARKED_RENT_RANGE.min);
+  }
+  const isTypicalRent = value >= TEN_THOUSAND && value % 500 === 0;
+  return evidence.wordingDealType === 'buy' && !isTypicalRent;
 }
 
 /** A number without a unit or label must look unlike an ID, a year, a counter and the logo of 591. */

@@ -9,6 +9,7 @@ const DETAILS_HEADING_PATTERN = /^.{0,2}(?:(?:基本|房屋|物件|謄本|建物
 const PRICE_PATTERN = /\d ?[萬億元]|\d,\d{3}|\/月/;
 const AREA_PATTERN = /\d ?坪|坪數?:? ?\d/;
 const HOME_FACT_PATTERN = /\d ?[萬億元坪]|\d,\d{3}|\df|[區市鎮鄉].{1,6}[路街]/;
+const SECTION_LOOKAHEAD_CELL_COUNT = 16;
 
 const AGENCY_PATTERN = /門市|加盟店|直營店|分店|分公司|有限公司|(?:房屋|不動產|地產|房產).{0,8}店(?!面)/;
 const AGENCY_ADDRESS_PATTERN = new RegExp(`(?:${AGENCY_PATTERN.source})[ :|(),】-]{0,4}(?:地址[ :]{0,2})?`);
@@ -80,9 +81,13 @@ export function keepFirstCard(
   return cells.filter(({box}) => box.top <= bottom && box.left <= right);
 }
 
-/** A heading starts its row, whereas a tab or a link follows other text. */
+/** A heading starts its row and has prices or areas below it, unlike a tab or a link. */
 function isTabOrLink(cells: readonly AdCell[], index: number): boolean {
-  return findNeighbor(cells, index, 'left', 6) !== undefined;
+  const sectionCells = cells.slice(index + 1, index + 1 + SECTION_LOOKAHEAD_CELL_COUNT);
+  return (
+    findNeighbor(cells, index, 'left', 6) !== undefined ||
+    !sectionCells.some(({text}) => PRICE_PATTERN.test(text) || AREA_PATTERN.test(text))
+  );
 }
 
 /** Ads hide the home's house number more often than not, whereas a branch always prints its own. */

@@ -159,3 +159,20 @@ test('joins an address that wraps inside the name of its road', () => {
 test('ignores a line that was recognized with low confidence', () => {
   expect(extractListing([{text: '88坪', confidence: 0.3}]).areaPing).toBeNull();
 });
+
+test('keeps the first card when only the second has a price per ping that confirms its price', () => {
+  const lines = createLines(
+    ['35.2坪', 0, 0],
+    ['2,980萬', 300, 0],
+    ['100.4萬/坪', 300, 30],
+    ['20坪', 0, 200],
+    ['1,000萬', 300, 200],
+    ['50萬/坪', 300, 230],
+  );
+
+  expect(extractListing(lines)).toMatchObject({price: 29_800_000, areaPing: 35.2});
+});
+
+test('does not take a tag for the label of the large price in its row', () => {
+  expect(extractListing(createLines(['車位', 0, 10], ['398萬', 400, 0, 40])).price).toBe(3_980_000);
+});

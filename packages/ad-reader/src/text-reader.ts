@@ -10,6 +10,7 @@ import {joinCharacters, type RecognizedCharacter} from './recognition/decode-fra
 import {countConfidentCharacters, findRotation} from './recognition/find-rotation.ts';
 import type {OutputLayer} from './recognition/output-layer.ts';
 import {loadTextRecognizer} from './recognition/text-recognizer.ts';
+import {isHorizontal} from './text-region.ts';
 
 export type ReadTextLines = (image: RgbImage) => Promise<TextLine[]>;
 
@@ -19,8 +20,6 @@ interface Page extends PageLayout {
 }
 
 const MIN_LINE_CONFIDENCE = 0.5;
-/** A region that is higher than this many times its width is not a horizontal line, not even a single digit. */
-const MAX_HEIGHT_TO_WIDTH_RATIO = 2;
 /** A page is upright if confident characters fill this share of its lines. */
 const MIN_UPRIGHT_COVERAGE = 0.4;
 
@@ -47,8 +46,7 @@ export async function loadTextReader(outputLayer: OutputLayer, roadNames: RoadNa
     const layout = await detectText(image);
     const readings: RecognizedCharacter[][] = [];
     for (const region of layout.regions) {
-      const isHorizontal = region.height <= MAX_HEIGHT_TO_WIDTH_RATIO * region.width;
-      readings.push(isHorizontal ? await recognizeLine(image, region) : []);
+      readings.push(isHorizontal(region) ? await recognizeLine(image, region) : []);
     }
     return {...layout, readings};
   }

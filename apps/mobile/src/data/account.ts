@@ -42,6 +42,8 @@ export interface NoteStore {
    */
   saveNote(save: NoteSave): string;
   setVisibility(noteId: string, visibility: Visibility): void;
+  /** Unlike `saveNote`, keeps the note's draft. */
+  setDecisionStatus(noteId: string, decisionStatus: DecisionStatus | null): void;
   deleteNote(noteId: string): void;
   /** Clears `rejection` and resends the rejected content. A rejected switch to public is only cleared. */
   retryNote(noteId: string): void;

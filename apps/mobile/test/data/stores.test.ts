@@ -21,6 +21,17 @@ test('a write notifies subscribers with a higher version', async () => {
   expect(versions).toEqual([versions[0], versions[0] + 1]);
 });
 
+test("setDecisionStatus syncs the status and keeps the note's draft", async () => {
+  const {phone, owner, noteId} = await startWithSyncedNote();
+  phone.saveDraft(noteId, {title: 'Draft'});
+
+  phone.account.notes.setDecisionStatus(noteId, 'shortlisted');
+  await phone.waitUntilIdle();
+
+  expect((await owner.getNote(noteId)).privateDetails.decisionStatus).toBe('shortlisted');
+  expect(phone.account.drafts.getDraft(noteId).values.title).toBe('Draft');
+});
+
 describe('drafts', () => {
   test('survive a restart, the most recently edited first', async () => {
     const {phone} = await startPhone();

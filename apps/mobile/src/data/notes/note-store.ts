@@ -6,9 +6,9 @@ import {clearRejection, deleteEntries, deleteEntry, findEntry, insertEntry} from
 import {deleteSaveRow} from '../saves/save-rows.ts';
 import {enqueueVisibility} from './enqueue-visibility.ts';
 import {getLocalNote} from './get-local-note.ts';
-import {deleteNoteRows, mayExistOnServer, readNote, writeNote} from './note-rows.ts';
+import {deleteNoteRows, mayExistOnServer, readNote, writeNote, type NoteRecord} from './note-rows.ts';
 import {listAllNoteIds, listCities, listNoteIds} from './note-summary-rows.ts';
-import {saveNote} from './save-note.ts';
+import {saveNote, setDecisionStatus} from './save-note.ts';
 
 export function createNoteStore({database, photoFiles}: AccountContext, requestSync: () => void): NoteStore {
   function commitNoteChange<Result>(noteId: string, applyChange: () => Result): Result {
@@ -19,6 +19,14 @@ export function createNoteStore({database, photoFiles}: AccountContext, requestS
     return result;
   }
 
+  /** Sync may have removed the note while a screen still shows it. */
+  function changeExistingNote(noteId: string, applyChange: (note: NoteRecord) => void): void {
+    const note = readNote(database, noteId);
+    if (note) {
+      commitNoteChange(noteId, () => applyChange(note));
+    }
+  }
+
   return {
     listNoteIds: (query, limit) => listNoteIds(database, query, limit),
     listAllNotes: () => listAllNoteIds(database).flatMap((noteId) => getLocalNote(database, noteId) ?? []),
@@ -26,23 +34,19 @@ export function createNoteStore({database, photoFiles}: AccountContext, requestS
     getNote: (noteId) => getLocalNote(database, noteId),
     saveNote: (save) => commitNoteChange(save.noteId, () => saveNote(database, save)),
     setVisibility: (noteId, visibility) =>
-      commitNoteChange(noteId, () => {
-        const note = readNote(database, noteId);
-        if (note) {
-          enqueueVisibility(database, note, visibility);
-          writeNote(database, note);
-        }
+      changeExistingNote(noteId, (note) => {
+        enqueueVisibility(database, note, visibility);
+        writeNote(database, note);
       }),
-    deleteNote: (noteId) => commitNoteChange(noteId, () => deleteNote(database, noteId)),
-    retryNote: (noteId) => commitNoteChange(noteId, () => clearRejections(database, noteId)),
+    setDecisionStatus: (noteId, decisionStatus) =>
+      changeExistingNote(noteId, (note) => setDecisionStatus(database, note, decisionStatus)),
+    deleteNote: (noteId) => changeExistingNote(noteId, (note) => deleteNote(database, note)),
+    retryNote: (noteId) => changeExistingNote(noteId, () => clearRejections(database, noteId)),
   };
 }
 
-function deleteNote(database: Database, noteId: string): void {
-  const note = readNote(database, noteId);
-  if (!note) {
-    return;
-  }
+function deleteNote(database: Database, note: NoteRecord): void {
+  const noteId = note.id;
   if (mayExistOnServer(database, note)) {
     insertEntry(database, noteId, 'deletion', null);
   }

@@ -1,6 +1,6 @@
 import {mergeNoteContent} from '@viewing-notes/domain/notes/merge-note-content';
 import {noteContentSchema, type NoteContent} from '@viewing-notes/domain/notes/note-content';
-import type {Visibility} from '@viewing-notes/domain/notes/note-enums';
+import type {DecisionStatus, Visibility} from '@viewing-notes/domain/notes/note-enums';
 import isEqual from 'lodash/isEqual.js';
 import type {NoteSave} from '../account.ts';
 import {createId} from '../create-id.ts';
@@ -28,6 +28,12 @@ export function saveNote(database: Database, save: NoteSave): string {
   const newNoteId = baseContent === null ? noteId : createId();
   createNote(database, newNoteId, omitUnavailablePhotos(database, content, []), visibility);
   return newNoteId;
+}
+
+export function setDecisionStatus(database: Database, note: NoteRecord, decisionStatus: DecisionStatus | null): void {
+  const content = {...note.content, privateDetails: {...note.content.privateDetails, decisionStatus}};
+  enqueueContent(database, note, content);
+  writeNote(database, {...note, content});
 }
 
 function createNote(database: Database, noteId: string, content: NoteContent, visibility: Visibility | null): void {

@@ -35,7 +35,8 @@ function bundleJavaScript(platform: string): string {
     ...['--dev', 'false', '--minify', 'false'],
     ...['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
   ]);
-  assertNoDevelopmentCode(JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources);
+  const indexMap: {sections: {map: {sources: string[]}}[]} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  assertNoDevelopmentCode(indexMap.sections.flatMap((section) => section.map.sources));
   return bundlePath;
 }
 

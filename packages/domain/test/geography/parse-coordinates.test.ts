@@ -96,10 +96,10 @@ describe('map links', () => {
   );
 });
 
-test('returns finite degrees or null for any sequence of coordinate tokens', () => {
+test('returns finite degrees or null for any sequence of coordinate tokens', async () => {
   const token = fc.constantFrom(...`25 121.5 . , - ° ' " N E % geo: https://a/ @ ?q= !3d !4d \ud800`.split(' '), ' ');
   const property = fc.property(fc.string({unit: token, maxLength: 12}), (text) =>
     Object.values(parseCoordinates(text) ?? {}).every(Number.isFinite),
   );
-  fc.assert(property, {seed: 1, numRuns: 5000});
+  await fc.assert(property, {seed: 1, numRuns: 5000});
 });

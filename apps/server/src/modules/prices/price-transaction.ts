@@ -1,0 +1,27 @@
+import type {BuildingType, DealType, RentalType} from '@viewing-notes/domain/notes/note-enums';
+
+/** A market sale or rental of a home, from the actual price registry (實價登錄); a row of `price_transactions`. */
+export interface PriceTransaction {
+  /** The registry's serial number (編號). */
+  id: string;
+  dealType: DealType;
+  city: string;
+  /** Null in 新竹市 and 嘉義市, where the registry records no district. */
+  district: string | null;
+  address: string;
+  road: string | null;
+  section: string | null;
+  lane: string | null;
+  transactedOn: string;
+  /** TWD, a month for rentals. Like `areaPing`, it includes any parking space. */
+  price: number;
+  areaPing: number;
+  hasParking: boolean;
+  parkingPrice: number | null;
+  parkingAreaPing: number | null;
+  floor: number | null;
+  totalFloors: number | null;
+  completedOn: string | null;
+  buildingType: BuildingType;
+  rentalType: RentalType | null;
+}

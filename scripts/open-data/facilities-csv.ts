@@ -26,19 +26,20 @@ export function parseFacilitiesCsv(bytes: Uint8Array): FacilityRecord[] {
   }
   const lines = new TextDecoder().decode(bytes).split(/\r\n|\r|\n/);
   const {lineIndex, delimiter, columnNames} = findHeader(lines);
-  const rows = parse<{record: Record<string, string>; info: Info}>(lines.slice(lineIndex).join('\n'), {
+  const rows = parse<{record: Record<string, string>; info: Info}>(lines.join('\n'), {
+    from_line: lineIndex + 1,
     delimiter,
     columns: () => columnNames,
     info: true,
     trim: true,
     relax_quotes: true,
-    relax_column_count: true,
+    relax_column_count_less: true,
     skip_records_with_empty_values: true,
   });
   if (rows.length === 0) {
     throw new Error('there are no rows below the header');
   }
-  return rows.map(({record, info}) => parseRecord(record, lineIndex + info.lines));
+  return rows.map(({record, info}) => parseRecord(record, info.lines));
 }
 
 /** Spreadsheets may write title rows above the header, and choose the delimiter by locale. */

@@ -1,7 +1,7 @@
-// Usage: node apps/mobile/scripts/generate-facilities.ts [--allow-sample]
+// Usage: node apps/mobile/scripts/generate-facilities.ts [--allow-sample] [--output-directory DIRECTORY]
 // Writes generated/facilities.json for the release entry point. With --allow-sample, writes
 // generated/dev-facilities.json for the dev entry points, from the sample if OPEN_DATA_DIRECTORY has no data.
-import {mkdir, rename, writeFile} from 'node:fs/promises';
+import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {parseArgs} from 'node:util';
 import {
@@ -10,23 +10,20 @@ import {
   readFacilityRecords,
 } from '../../../scripts/open-data/facility-bundle.ts';
 import {resolveOpenDataDirectory} from '../../../scripts/open-data/open-data-directory.ts';
+import {replaceFile} from '../../../scripts/open-data/replace-file.ts';
 
 const SAMPLE_DIRECTORY = join(import.meta.dirname, '../dev/sample-open-data');
-const OUTPUT_DIRECTORY = join(import.meta.dirname, '../generated');
+const DEFAULT_OUTPUT_DIRECTORY = join(import.meta.dirname, '../generated');
 
-async function generateFacilities(isSampleAllowed: boolean): Promise<void> {
+async function generateFacilities(isSampleAllowed: boolean, outputDirectory: string): Promise<void> {
   const openDataDirectory = resolveOpenDataDirectory(process.env);
   const inputDirectory =
     isSampleAllowed && !hasFacilitiesFile(openDataDirectory) ? SAMPLE_DIRECTORY : openDataDirectory;
   const records = await readFacilityRecords(inputDirectory);
   const bundle = buildFacilityBundle(records);
 
-  // The rename is atomic, so a running bundler never reads a partial file.
-  const outputPath = join(OUTPUT_DIRECTORY, isSampleAllowed ? 'dev-facilities.json' : 'facilities.json');
-  const temporaryPath = `${outputPath}.${process.pid}.tmp`;
-  await mkdir(OUTPUT_DIRECTORY, {recursive: true});
-  await writeFile(temporaryPath, JSON.stringify(bundle));
-  await rename(temporaryPath, outputPath);
+  const outputPath = join(outputDirectory, isSampleAllowed ? 'dev-facilities.json' : 'facilities.json');
+  await replaceFile(outputPath, (temporaryPath) => writeFile(temporaryPath, JSON.stringify(bundle)));
 
   console.log(`Bundled ${records.length} facilities from ${inputDirectory}`);
   if (!bundle.isNationwide) {
@@ -35,8 +32,13 @@ async function generateFacilities(isSampleAllowed: boolean): Promise<void> {
 }
 
 try {
-  const {values} = parseArgs({options: {'allow-sample': {type: 'boolean', default: false}}});
-  await generateFacilities(values['allow-sample']);
+  const {values} = parseArgs({
+    options: {
+      'allow-sample': {type: 'boolean', default: false},
+      'output-directory': {type: 'string', default: DEFAULT_OUTPUT_DIRECTORY},
+    },
+  });
+  await generateFacilities(values['allow-sample'], values['output-directory']);
 } catch (error) {
   // Xcode lists output lines that start with "error:" as build errors.
   console.error(`error: ${(error as Error).message}`);

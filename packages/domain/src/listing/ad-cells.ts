@@ -35,6 +35,9 @@ const CONTINUATIONS: readonly (readonly [RegExp, RegExp])[] = [
   [/\d ?[房廳]$/, /^\d ?(?:[廳衛]|$)/],
   [/^[總售單租坪屋樓格地車權建]$/, /^[價金數齡層別高局址位狀坪](?![\u3400-\u9FFF])/],
 ];
+// Two labels can share a cell, followed by both values: 建坪/地坪 45.2坪/20.1坪.
+const FIRST_OF_TWO_LABELS_PATTERN = /^[\u3400-\u9FFF]{2,4}\/$/;
+const PAIRED_VALUES_PATTERN = /\/([\u3400-\u9FFF]{2,4})[ :]{0,3}(\d[\d,.]{0,9} ?[坪萬元年]?) ?\/ ?(?=\d)/g;
 const UNIT_LINE_PATTERN = /^(?:萬元?|元|坪)(?: ?\/ ?[月坪])?$/;
 
 /** Turns recognized or pasted lines into cells in reading order. */
@@ -46,6 +49,7 @@ export function buildAdCells(lines: readonly TextLine[]): AdCell[] {
   attachLabels(fragments);
   return fragments
     .filter(({text}) => text !== '')
+    .map(({text, box}) => ({text: text.replace(PAIRED_VALUES_PATTERN, ':$2 $1:'), box}))
     .map(({text, box}) => ({text, box, relativeSize: box.height / medianHeight, labels: findLabels(text)}));
 }
 
@@ -134,7 +138,11 @@ function findTrailingLabel(text: string): Label | undefined {
   if (label === undefined || label.end < text.length || label.isFeature) {
     return undefined;
   }
-  return /^\D{0,2}$|[ /]$/.test(text.slice(0, label.start)) ? label : undefined;
+  const textBefore = text.slice(0, label.start);
+  if (FIRST_OF_TWO_LABELS_PATTERN.test(textBefore)) {
+    return {...label, text, start: 0};
+  }
+  return /^\D{0,2}$|[ /]$/.test(textBefore) ? label : undefined;
 }
 
 /** Lists the cells below and above a label. The one above comes first only when it is clearly nearer. */

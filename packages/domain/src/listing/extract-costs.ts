@@ -9,7 +9,7 @@ const NO_MANAGEMENT_FEE_PATTERN = /(?<!有)[免無]管理費|管理費[ :】]{0,
 /** Returns the monthly fee on top of the price. A fee that the rent includes (含管理費) would be counted twice. */
 export function extractManagementFee(amounts: readonly Amount[], adText: string): number | null {
   const candidates = amounts
-    .filter(({role, mention}) => role === 'managementFee' && !mention.label?.isFeature)
+    .filter(({role, mention}) => role === 'managementFee' && !/(?<!不)[含包]管/.test(mention.textBefore))
     .filter(({value, isRangeEnd}) => isInRange(value, PLAUSIBLE_MANAGEMENT_FEES) && !isRangeEnd)
     .filter(({mention}) => !/(?:[季年]繳?|每坪)[ :約)]{0,3}$/.test(mention.textBefore))
     .map(({value, mention}) => ({value: Math.round(value), score: mention.label === undefined ? 0 : 1}));

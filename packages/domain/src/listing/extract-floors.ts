@@ -18,7 +18,7 @@ const COUNT = '(?:\\d{1,3}|[一二三四五六七八九十]{1,3})';
 const LEVEL = `(?:b|地下 ?)?${COUNT}`;
 const UNIT = '(?: ?(?:f(?![a-z])|[樓層]))';
 const NUMBER_START = '(?<![\\d.一二三四五六七八九十]|\\d,(?=\\d{3}))';
-const LEVEL_RANGE = `(${LEVEL})${UNIT}?(?: ?[~\\-+至] ?${LEVEL}${UNIT}?)?`;
+const LEVEL_RANGE = `(${LEVEL})${UNIT}?(?:之\\d{1,2})?(?: ?[~\\-+至] ?${LEVEL}${UNIT}?)?`;
 const FLOOR_PAIR_PATTERN = new RegExp(
   `${NUMBER_START}(?:${LEVEL_RANGE}|整棟|全棟|頂[樓層]?加蓋?|頂樓)` +
     `(?: ?/ ?| ?[/(,]? ?(?:總?共|總樓[層高]|總):? ?)(${COUNT})(?![\\d.]| ?[房廳衛坪年萬人分]|,\\d{3})${UNIT}?`,

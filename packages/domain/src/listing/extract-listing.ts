@@ -7,7 +7,13 @@ import {type Area, extractAreas, findAreas} from './extract-areas.ts';
 import {extractManagementFee, extractParkingPrice} from './extract-costs.ts';
 import {extractBuildingAge, extractBuildingType, extractRentalType, extractRoomCounts} from './extract-details.ts';
 import {extractFloors, extractIsRooftopAddition} from './extract-floors.ts';
-import {listPriceCandidates, type PriceEvidence, promoteConfirmedPrices, selectPrice} from './extract-price.ts';
+import {
+  listPriceCandidates,
+  type PriceCandidate,
+  type PriceEvidence,
+  promoteConfirmedPrices,
+  selectPrice,
+} from './extract-price.ts';
 import {LISTING_FIELD_NAMES, type ListingFields, type TextLine} from './listing-fields.ts';
 import {keepFirstCard, removeAgencyAddresses, removeOtherHomeSections} from './main-listing.ts';
 import {isConsistentWithUnitPrice, isLeadingDigitLost} from './unit-price-checks.ts';

@@ -7,7 +7,7 @@ const LABEL_SOURCES = {
     '成交(?:總價|行情|紀錄)?|實價(?:登錄)?|實登|行情|[估鑑出]價|收租|月收|年收|租金收[入益]|[直已下大狂]?降(?!價?[後至到為])價?|現省|' +
     '折扣|耗資|斥資|[增契]值?稅|獎金',
   earlierPrice: '原(?:[售開總]?價|租金?)',
-  managementFee: '管理費|管費|(?<=/)管理$',
+  managementFee: '管理費|管費|(?<=/)管理(?=:|$)',
   parking: '停?車位(?:售價|租金|費|資料|類型|型式|樓層|編號)?|車庫',
   salePrice: '(?:委託|銷售|房屋)?[總售開]價金?|委託價|售金|[特底賣]價|(?<![預銷])售',
   rentPrice: '月租金?|租金|房租|(?<![\\u3400-\\u9FFF])租(?![\\u3400-\\u9FFF])',
@@ -58,7 +58,7 @@ const LABEL_PATTERN = new RegExp(
 );
 
 const FEATURE_ROLES: readonly LabelRole[] = ['parking', 'managementFee', 'balconyArea', 'otherArea', 'otherAmount'];
-const FEATURE_PREFIX_PATTERN = /(?:[含有附包免無帶配送房廳衛大雙低可+]|獨立|平面|機械|坡平|申請)$/;
+const FEATURE_PREFIX_PATTERN = /(?:[含有附包免無帶配送房廳衛大雙低可+]|獨立|平面|機械|坡平|申請|衛 ?\d ?)$/;
 // Listing sites put these badges and links next to the price.
 const BADGE_PATTERN = /^(?:(?:租補|.{0,2}補[貼助]|降價)(?: |$)|(?:實價登錄|.{2}試算|.{0,2}行情|估價)[ >]{0,2}$)/;
 
@@ -75,7 +75,7 @@ export function findLabels(text: string): Label[] {
 }
 
 function isFeatureWord(text: string, start: number, labelText: string): boolean {
-  const hasFeaturePrefix = FEATURE_PREFIX_PATTERN.test(text.slice(Math.max(0, start - 2), start));
+  const hasFeaturePrefix = FEATURE_PREFIX_PATTERN.test(text.slice(Math.max(0, start - 4), start));
   return (hasFeaturePrefix || BADGE_PATTERN.test(text.slice(start, start + 8))) && !/:|面積$/.test(labelText);
 }
 

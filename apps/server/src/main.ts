@@ -8,6 +8,7 @@ import {loadSettings} from './settings/settings.ts';
 
 /** Longer than the 30 s that a running import can take. */
 const SHUTDOWN_TIMEOUT_MS = 40_000;
+const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
 
 /** Behind a proxy, `protocol` is its X-Forwarded-Proto header. The proxy's own health check has no such header. */
 async function requireTls(request: FastifyRequest): Promise<void> {
@@ -22,7 +23,10 @@ async function startServer(): Promise<void> {
     apiKey: settings.BUGSNAG_SERVER_API_KEY,
     notifyUrl: settings.BUGSNAG_NOTIFY_URL,
   });
-  const app = await buildApp(createProductionDependencies(settings, errorReporter));
+  const dependencies = createProductionDependencies(settings, errorReporter);
+  const app = await buildApp(dependencies).catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot open or migrate the database at DATABASE_URL: ${cause.message || cause.code}`, {cause});
+  });
   app.addHook('onRequest', requireTls);
 
   closeWithGrace({delay: SHUTDOWN_TIMEOUT_MS, logger: app.log}, async ({err}) => {
@@ -30,6 +34,8 @@ async function startServer(): Promise<void> {
       app.log.fatal({err}, 'Uncaught error');
       errorReporter.reportError(err, {operation: 'process'});
     }
+    // app.close() would wait for the keep-alive timeout of each connection that is serving a request right now.
+    setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS);
     await app.close();
     await errorReporter.flushReports();
   });

@@ -1,11 +1,11 @@
 import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {promisify} from 'node:util';
+import {renderAdImage} from '@viewing-notes/ad-reader/test/support/render-ad-image';
 import times from 'lodash/times.js';
 import {afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {ERASE_ACCOUNT_JOB} from '../../src/modules/account-deletion/account-deletion-jobs.ts';
 import {ProviderUnavailableError, RecipientRejectedError} from '../../src/providers/provider-types.ts';
-import {renderAdImage} from '../support/ad-image.ts';
 import {startTestServer} from '../support/test-server.ts';
 import {findTraces, populateAccount} from '../support/user-traces.ts';
 import {POLLING_OPTIONS, waitForBlockedQuery, waitUntil} from '../support/wait-until.ts';

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {glob} from 'node:fs/promises';
-import {renderAdImage} from './ad-image.ts';
+import {renderAdImage} from '@viewing-notes/ad-reader/test/support/render-ad-image';
 import {runImport} from './import-client.ts';
 
 /**

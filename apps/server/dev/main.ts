@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import type {ImageReader} from '@viewing-notes/ad-reader/image-reader';
+import {createProcessImageReader} from '@viewing-notes/ad-reader/process-reader';
 import {DEFAULT_REMOTE_CONFIG} from '@viewing-notes/domain/api/config';
 import closeWithGrace from 'close-with-grace';
 import pickBy from 'lodash/pickBy.js';
@@ -10,6 +11,7 @@ import {createFileStorage} from '../src/storage/file-storage.ts';
 import {createDatabaseIfMissing, getDatabaseUrl, SetupError} from './database-server.ts';
 import {createFailingImageReader, createFixedImageReader} from './fake-image-readers.ts';
 import {createFakeProviders} from './fake-providers.ts';
+import {addSampleNotes} from './sample-data/add-sample-notes.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
@@ -40,10 +42,10 @@ function readSettings(): Settings {
   return result.data;
 }
 
-async function createImageReader(settings: Settings): Promise<ImageReader> {
+function createImageReader(settings: Settings): ImageReader {
   switch (settings.IMAGE_READER) {
     case 'real':
-      return (await import('@viewing-notes/ad-reader/process-reader')).createProcessImageReader({
+      return createProcessImageReader({
         openDataDirectory: settings.OPEN_DATA_DIRECTORY,
       });
     case 'fake':
@@ -62,7 +64,7 @@ async function main(): Promise<void> {
     ...createFakeProviders(console.log),
     databaseConnection: buildDatabaseConnectionConfig(databaseUrl),
     storage: createFileStorage(settings.STORAGE_DIRECTORY),
-    imageReader: await createImageReader(settings),
+    imageReader: createImageReader(settings),
     config: DEFAULT_REMOTE_CONFIG,
     isRateLimitEnabled: !settings.DISABLE_RATE_LIMITS,
     serverOptions: {logger: {level: 'warn'}},
@@ -74,6 +76,7 @@ async function main(): Promise<void> {
     await app.close();
   });
   await app.register(cors, PREVIEW_CORS_OPTIONS);
+  await addSampleNotes(app);
 
   const baseUrl = await app.listen({port: settings.PORT, host: settings.LISTEN_HOST}).catch((cause: Error) => {
     throw new SetupError(`Cannot start the API: ${cause.message}. Check PORT and LISTEN_HOST.`, {cause});

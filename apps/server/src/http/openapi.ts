@@ -6,7 +6,7 @@ import type {App} from './app-type.ts';
 /** The OpenAPI security requirement of a route that needs a session. */
 export const SESSION_SECURITY = [{sessionToken: []}];
 
-/** Describes the routes that are registered after this call. */
+/** Describes every route that is registered after this call. None can opt out, as the route tests read this list. */
 export async function registerOpenApi(app: App): Promise<void> {
   await app.register(swagger, {
     openapi: {
@@ -16,7 +16,7 @@ export async function registerOpenApi(app: App): Promise<void> {
     },
     transform: (route) => {
       const response = {default: errorResponseSchema, ...(route.schema?.response as object | undefined)};
-      return jsonSchemaTransform({...route, schema: {...route.schema, response}});
+      return jsonSchemaTransform({...route, schema: {...route.schema, response, hide: false}});
     },
   });
   app.get('/v1/openapi.json', {schema: {summary: 'Get this document'}}, () => app.swagger());

@@ -24,6 +24,8 @@ export const RATE_LIMITS = {
 export async function registerRateLimits(app: App): Promise<void> {
   await app.register(rateLimit, {
     ...RATE_LIMITS.default,
+    // The session hook has set userId by then.
+    hook: 'preParsing',
     cache: TRACKED_CALLER_COUNT,
     keyGenerator: (request) => request.userId || normalizeIP(request.ip),
     errorResponseBuilder: (_request, {max, after}) =>

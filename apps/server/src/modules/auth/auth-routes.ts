@@ -14,7 +14,8 @@ const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 /** Makes every route of the plugin scope `app` require a session, and sets `request.userId`. */
 export function requireSession(app: App, {database}: Services): void {
   const authenticateSession = createSessionAuthenticator(database);
-  app.addHook('onRequest', async (request, reply) => {
+  // preParsing precedes reading the body, and follows the onRequest hooks that an entry point adds later.
+  app.addHook('preParsing', async (request, reply) => {
     // A phone's HTTP cache would keep a response after a sign-out or a switch to private.
     reply.header('cache-control', 'private, no-store');
     request.userId = await authenticateSession(getSessionToken(request));

@@ -45,7 +45,7 @@ export function AccountProviders({account, sessionManager, children}: AccountPro
   }, [account]);
 
   useEffect(
-    () => account.saves.subscribeToRejections((code) => toasts.showToast(t(`api.${code}`), 'error')),
+    () => account.sync.subscribeToRejections((code) => toasts.showToast(t(`api.${code}`), 'error')),
     [account, t, toasts],
   );
 

@@ -40,11 +40,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="AdImport" component={AdImportScreen} options={{title: t('importFromAd')}} />
         <Stack.Screen name="NoteDetail" component={NoteDetailScreen} options={{title: ''}} />
-        <Stack.Screen
-          name="PhotoViewer"
-          component={PhotoViewerScreen}
-          options={{headerShown: false, animation: 'fade'}}
-        />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{animation: 'fade'}} />
         <Stack.Screen name="Compare" component={CompareScreen} options={{title: t('compare:title')}} />
         <Stack.Screen
           name="ComplexNotes"

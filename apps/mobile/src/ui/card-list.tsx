@@ -26,11 +26,11 @@ interface CardListProps<Item> {
 }
 
 /** A virtualized list with pull to refresh. */
-export function CardList<Item>(props: CardListProps<Item>): ReactElement {
+export function CardList<Item>({ref, ...props}: CardListProps<Item>): ReactElement {
   const refreshProps = usePullToRefresh(props.onRefresh);
   return (
     <LegendList
-      ref={props.ref}
+      ref={ref}
       data={props.items}
       keyExtractor={props.getKey}
       renderItem={({item}) => <View style={styles.item}>{props.renderCard(item)}</View>}

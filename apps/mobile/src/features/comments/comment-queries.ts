@@ -37,7 +37,7 @@ export function useRefreshNote(noteId: string): () => Promise<unknown> {
   };
 }
 
-export function usePostComment(noteId: string): UseMutationResult<Comment, Error, {commentId: string; text: string}> {
+export function usePostComment(noteId: string): UseMutationResult<Comment, unknown, {commentId: string; text: string}> {
   const {api} = useAccount();
   return useMutation({
     mutationFn: ({commentId, text}) => api.putComment(noteId, commentId, text),
@@ -46,7 +46,7 @@ export function usePostComment(noteId: string): UseMutationResult<Comment, Error
   });
 }
 
-export function useDeleteComment(noteId: string): UseMutationResult<void, Error, string> {
+export function useDeleteComment(noteId: string): UseMutationResult<void, unknown, string> {
   const {api} = useAccount();
   return useMutation({
     mutationFn: (commentId) => api.deleteComment(noteId, commentId),

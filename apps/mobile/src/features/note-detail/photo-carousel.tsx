@@ -7,6 +7,7 @@ import {spacing} from '../../ui/tokens.ts';
 import {Touchable} from '../../ui/touchable.tsx';
 import {useRootNavigation} from '../navigation/routes.ts';
 import {NotePhoto} from '../note-display/note-photo.tsx';
+import {PhotoPager} from './photo-pager.tsx';
 
 const ASPECT_RATIO = 16 / 9;
 

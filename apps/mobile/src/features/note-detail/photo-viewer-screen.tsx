@@ -1,9 +1,9 @@
+import {useHeaderHeight} from '@react-navigation/elements';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useHeaderHeight} from '@react-navigation/elements';
 import {IconButton} from '../../ui/icon-button.tsx';
 import {HeaderActions} from '../navigation/header-actions.tsx';
 import type {ScreenProps} from '../navigation/routes.ts';

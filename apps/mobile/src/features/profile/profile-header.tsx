@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../ui/card.tsx';
 import {IconButton} from '../../ui/icon-button.tsx';
-import {FieldMessage} from '../../ui/text-field.tsx';
 import {Text} from '../../ui/text.tsx';
 import {spacing} from '../../ui/tokens.ts';
 import {Touchable} from '../../ui/touchable.tsx';
@@ -16,9 +15,8 @@ import {AvatarSheet} from './avatar-sheet.tsx';
 const COUNT_FIELDS = ['noteCount', 'publicNoteCount', 'likesReceivedCount'] as const;
 
 export function ProfileHeader(): ReactElement {
-  const {t} = useTranslation(['profile', 'errors']);
+  const {t} = useTranslation('profile');
   const profile = useLocalQuery(({settings}) => settings.getProfile());
-  const nameRejection = useLocalQuery(({settings}) => settings.getProfileRejection('displayName'));
   const [openSheet, setOpenSheet] = useState<'avatar' | 'displayName' | null>(null);
 
   function closeSheet(): void {
@@ -44,9 +42,6 @@ export function ProfileHeader(): ReactElement {
           onPress={() => setOpenSheet('displayName')}
         />
       </View>
-      {nameRejection !== null && (
-        <FieldMessage error={t('displayName.refused', {reason: t(`errors:api.${nameRejection.code}`)})} />
-      )}
       <View style={styles.counts}>
         {COUNT_FIELDS.map((field) => (
           <View

@@ -1,0 +1,101 @@
+import {randomUUID} from 'node:crypto';
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {pathToFileURL} from 'node:url';
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {signInUser} from '../../../server/test/support/api-client.ts';
+import {
+  startServerProcess,
+  type ServerProcess,
+  type ServerProcessOptions,
+} from '../../../server/test/support/server-process.ts';
+import {App} from '../../src/app/app.tsx';
+import {simulateLayout} from './simulate-layout.ts';
+import {createTestServices, type TestServices} from './test-services.tsx';
+
+/** Waits for the one enabled control with this role and name, and presses it. */
+export async function pressControl(role: string, name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function openTab(name: string) {
+  await fireEvent.press(await screen.findByLabelText(name));
+}
+
+export async function typeText(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Sends the event of the native back button or swipe. */
+export async function navigateBack() {
+  const topScreen = screen.container.queryAll(({props}) => props.onDismissed).at(-1);
+  const eventName = topScreen.props.preventNativeDismiss ? 'nativeDismissCancelled' : 'dismissed';
+  await fireEvent(topScreen, eventName, {nativeEvent: {dismissCount: 1}});
+}
+
+/** Starts a real server for the test file, and returns functions that run the whole app against it. */
+export function setUpAppTests(serverOptions?: ServerProcessOptions) {
+  const rootDirectory = mkdtempSync(join(tmpdir(), 'viewing-notes-app-'));
+  let server: ServerProcess;
+  let stopLayout: (() => void) | undefined;
+
+  beforeAll(async () => {
+    server = await startServerProcess(serverOptions);
+  });
+
+  afterEach(() => stopLayout?.());
+
+  afterAll(async () => {
+    await server.stop();
+    rmSync(rootDirectory, {recursive: true});
+  });
+
+  /** A fresh install, whose sign-in buttons open the account of `subject`. */
+  function createDevice(subject: string = randomUUID()) {
+    return createTestServices({apiBaseUrl: server.baseUrl, directory: join(rootDirectory, randomUUID()), subject});
+  }
+
+  async function launchApp(services: TestServices) {
+    stopLayout?.();
+    await render(<App services={services} />);
+    stopLayout = simulateLayout(screen.container);
+  }
+
+  async function restartApp(services: TestServices) {
+    await screen.unmount();
+    await launchApp(services);
+  }
+
+  /** An API client for a new account. */
+  async function createUser() {
+    const subject = randomUUID();
+    return {subject, ...(await signInUser(server.baseUrl, subject))};
+  }
+
+  /** Signs in on a fresh install, as `user` or as a new user. */
+  async function launchSignedIn(user?: {subject: string}) {
+    const services = createDevice(user?.subject);
+    await launchApp(services);
+    await pressButton('Sign in with Google');
+    await screen.findByRole('heading', {name: 'My Notes'});
+    return services;
+  }
+
+  /** Writes a file as the image picker would, and returns its URI. */
+  function writePickedFile(content: Uint8Array | string) {
+    const path = join(rootDirectory, randomUUID());
+    writeFileSync(path, content);
+    return pathToFileURL(path).href;
+  }
+
+  function runSql(statement: string, parameters?: unknown[]) {
+    return server.runSql(statement, parameters);
+  }
+
+  return {createDevice, createUser, launchApp, launchSignedIn, restartApp, runSql, writePickedFile};
+}

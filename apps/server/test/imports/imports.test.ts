@@ -15,6 +15,7 @@ import {runImport, startImport, waitForImport} from '../support/import-client.ts
 import {startTestServer} from '../support/test-server.ts';
 
 const image = await renderAdImage();
+const heicImage = await readFile(new URL('../fixtures/rotated-photo.heic', import.meta.url));
 const readImage = vi.fn(createFixedImageReader().readImage);
 const reportError = vi.fn();
 
@@ -163,6 +164,7 @@ describe('deadline', () => {
 
 describe('upload', () => {
   test.each([
+    ['a HEIC image', () => heicImage],
     ['a CMYK JPEG', () => sharp(image).toColourspace('cmyk').jpeg().toBuffer()],
     ['a transparent PNG', () => createImage(270, 480).ensureAlpha(0).png().toBuffer()],
     ['a scrolling screenshot', () => createImage(1170, 12_000).png().toBuffer()],

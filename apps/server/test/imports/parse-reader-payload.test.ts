@@ -69,11 +69,11 @@ test.each([[undefined], [null], ['{"price": 1}'], [[]]])('rejects the payload %j
   expect(() => parseReaderPayload(payload)).toThrow(/"value" (is required|must be of type object)/);
 });
 
-test('turns any object into fields that satisfy the API schema', () => {
+test('turns any object into fields that satisfy the API schema', async () => {
   const valueArbitrary = fc.oneof(fc.anything(), fc.integer({min: -10, max: 300}), fc.double({min: 0, max: 3000}));
   const payloadArbitrary = fc.dictionary(fc.constantFrom(...LISTING_FIELD_NAMES), valueArbitrary);
 
-  fc.assert(
+  await fc.assert(
     fc.property(payloadArbitrary, (payload) => {
       const fields = parseReaderPayload(payload);
       expect(importJobSchema.shape.extracted.parse(fields)).toEqual(fields);

@@ -19,7 +19,7 @@ const DEPLOYED_PATHS = [
   'apps/server/src',
   'packages/*/{src,model}',
 ];
-const INSTALL_ARGUMENTS = ['ci', '--omit=dev', '--workspace=apps/server'];
+const INSTALL_ARGUMENTS = ['ci', '--omit=dev', '--workspace=apps/server', '--include-workspace-root'];
 const INSTALL_TIMEOUT_MS = 600_000;
 
 let deployment;

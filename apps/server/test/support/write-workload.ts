@@ -102,7 +102,8 @@ export async function startWriteWorkload(users) {
     /** Stops writing, and reads every record back. */
     async finishAndVerify() {
       await stopWriting();
-      const saves = (await Promise.all(users.map((user) => user.listSaves()))).flat();
+      const savesByUser = await Promise.all(users.map((user) => user.listSaves()));
+      const saves = savesByUser.flat();
       const violations = [];
       for (const record of records) {
         violations.push(...(await findRecordViolations(record, saves)));

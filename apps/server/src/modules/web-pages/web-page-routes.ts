@@ -31,7 +31,7 @@ export function registerWebPageRoutes(app: App, {operator}: Services): void {
     formScope.post(
       APPLE_RETURN_PATH,
       {schema: {summary: 'End Sign in with Apple on Android', response: NO_CONTENT_RESPONSE}},
-      (_request, reply) => reply.code(204).send(null),
+      async (_request, reply) => reply.code(204).send(null),
     );
   });
 }

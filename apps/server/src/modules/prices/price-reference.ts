@@ -9,7 +9,7 @@ import {type Expression, type ExpressionBuilder, sql, type SqlBool} from 'kysely
 import type {Database} from '../../database/connection.ts';
 import type {Tables} from '../../database/tables.ts';
 import {buildDissimilarity, isParkingExcluded} from './dissimilarity.ts';
-import type {PriceTransaction} from './price-transaction.ts';
+import {calculateBuildingAgeYears, type PriceTransaction} from './price-transaction.ts';
 
 const MAX_COMPARABLE_COUNT = 30;
 /** After the nearest five, a transaction counts only if it is at most this much less similar than the nearest. */
@@ -18,7 +18,7 @@ const MAX_TRANSACTION_AGE_DAYS = 5 * 365;
 /** Without `rentalType`, a smaller rental is taken to be a single room. */
 const MIN_WHOLE_HOME_AREA_PING = 15;
 
-type Candidate = PriceTransaction & {dissimilarity: number; buildingAgeYears: number | null};
+type Candidate = PriceTransaction & {dissimilarity: number};
 
 /** Selects the comparable transactions for `query` as of the ISO date `today`, and summarizes them. */
 export async function findPriceReference(
@@ -30,7 +30,7 @@ export async function findPriceReference(
   const maxDissimilarity = (candidates[0]?.dissimilarity ?? 0) + DISSIMILARITY_MARGIN;
   const transactions = candidates
     .filter(({dissimilarity}, index) => index < MIN_COMPARABLE_COUNT || dissimilarity <= maxDissimilarity)
-    .map((candidate) => toComparableTransaction(candidate, query));
+    .map((candidate) => toComparableTransaction(candidate, query, today));
   return summarizeTransactions(transactions);
 }
 
@@ -38,10 +38,7 @@ function findNearestCandidates(database: Database, query: PriceReferenceQuery, t
   return database
     .selectFrom('priceTransactions')
     .selectAll()
-    .select([
-      buildDissimilarity(query, today).as('dissimilarity'),
-      sql<number | null>`extract(year FROM age(${today}::date, completed_on))`.as('buildingAgeYears'),
-    ])
+    .select(buildDissimilarity(query, today).as('dissimilarity'))
     .where('dealType', '=', query.dealType)
     .where('city', '=', query.city)
     .where((builder) => builder('district', '=', query.district).or('district', 'is', null))
@@ -80,10 +77,15 @@ function buildRentalFilter(
   return builder('rentalType', isWholeHome ? '=' : '!=', 'whole_home');
 }
 
-function toComparableTransaction(candidate: Candidate, query: PriceReferenceQuery): ComparableTransaction {
+function toComparableTransaction(
+  candidate: Candidate,
+  query: PriceReferenceQuery,
+  today: string,
+): ComparableTransaction {
   const pricePerPingWithoutParking = isParkingExcluded(query) ? calculatePricePerPingWithoutParking(candidate) : null;
   return {
     ...candidate,
+    buildingAgeYears: calculateBuildingAgeYears(candidate, today),
     pricePerPing: Math.round(pricePerPingWithoutParking ?? candidate.price / candidate.areaPing),
     isParkingDeducted: pricePerPingWithoutParking !== null,
   };

@@ -1,4 +1,5 @@
 import type {BuildingType, DealType, RentalType} from '@viewing-notes/domain/notes/note-enums';
+import {DateTime} from 'luxon';
 
 /** A market sale or rental of a home, from the actual price registry (實價登錄); a row of `price_transactions`. */
 export interface PriceTransaction {
@@ -24,4 +25,13 @@ export interface PriceTransaction {
   completedOn: string | null;
   buildingType: BuildingType;
   rentalType: RentalType | null;
+}
+
+/** The completed years on the ISO date `today`, as a note records them. */
+export function calculateBuildingAgeYears({completedOn}: PriceTransaction, today: string): number | null {
+  if (completedOn === null) {
+    return null;
+  }
+  const {years} = DateTime.fromISO(today, {zone: 'UTC'}).diff(DateTime.fromISO(completedOn, {zone: 'UTC'}), 'years');
+  return Math.max(0, Math.floor(years));
 }

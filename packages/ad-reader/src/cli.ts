@@ -1,5 +1,6 @@
 // Prints one JSON line for each image: {imagePath, extracted} or {imagePath, error}.
 import {isListingFound, type ListingFields} from '@viewing-notes/domain/listing/listing-fields';
+import {Console} from 'node:console';
 import {readFile} from 'node:fs/promises';
 import {resolve} from 'node:path';
 import {loadListingReader} from './listing-reader.ts';
@@ -9,6 +10,9 @@ if (imagePaths.length === 0) {
   console.error('Usage: npm run --silent ad:read -- IMAGE...');
   process.exit(2);
 }
+
+// libheif logs decoding failures with console.log, and stdout must hold only JSON.
+globalThis.console = new Console(process.stderr);
 
 const readListing = await loadListingReader({openDataDirectory: process.env.OPEN_DATA_DIRECTORY ?? 'open-data'});
 
@@ -25,5 +29,5 @@ async function readImageFile(imagePath: string): Promise<{extracted: ListingFiel
 }
 
 for (const imagePath of imagePaths) {
-  console.log(JSON.stringify({imagePath, ...(await readImageFile(imagePath))}));
+  process.stdout.write(`${JSON.stringify({imagePath, ...(await readImageFile(imagePath))})}\n`);
 }

@@ -12,8 +12,12 @@ interface ReaderProcess {
 }
 
 function startProcess({openDataDirectory}: ReaderOptions): ReaderProcess {
-  // Options such as --watch and --inspect apply to the parent only.
-  const child = fork(new URL('reader-child.ts', import.meta.url), [openDataDirectory], {execArgv: []});
+  const child = fork(new URL('reader-child.ts', import.meta.url), [openDataDirectory], {
+    // Options such as --watch and --inspect apply to the parent only.
+    execArgv: [],
+    // libheif writes to stdout, where the parent keeps its JSON log.
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
   const termination = new Promise<Error>((resolve) => {
     child.on('error', resolve);
     child.on('exit', (exitCode, signal) => resolve(new Error(`The reader process exited with ${signal ?? exitCode}`)));

@@ -1,41 +1,46 @@
 import type {TextLine} from '@viewing-notes/domain/listing/listing-fields';
+import type {RoadNames} from '@viewing-notes/domain/listing/extract-listing';
 import meanBy from 'lodash/meanBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {correctAddresses} from './address/correct-addresses.ts';
-import type {RoadNames} from './address/road-names.ts';
-import {deskewRegion} from './detection/page-skew.ts';
-import {loadTextDetector, type PageLayout} from './detection/text-detector.ts';
+import {deskewRegion, type PageSkew} from './detection/page-skew.ts';
+import {loadTextDetector} from './detection/text-detector.ts';
 import {openRgbImage, renderRgbImage, type RgbImage} from './image/rgb-image.ts';
-import {joinCharacters, type RecognizedCharacter} from './recognition/decode-frames.ts';
+import {joinCharacters} from './recognition/decode-frames.ts';
 import {countConfidentCharacters, findRotation} from './recognition/find-rotation.ts';
 import type {OutputLayer} from './recognition/output-layer.ts';
-import {loadTextRecognizer} from './recognition/text-recognizer.ts';
+import {loadTextRecognizer, type RecognizedLine, type RecognizeRegion} from './recognition/text-recognizer.ts';
+import {refineLines} from './refinement/refine-lines.ts';
 import {isHorizontal} from './text-region.ts';
 
 export type ReadTextLines = (image: RgbImage) => Promise<TextLine[]>;
 
-interface Page extends PageLayout {
-  /** The characters of each region. */
-  readings: RecognizedCharacter[][];
+interface Page {
+  lines: RecognizedLine[];
+  skew: PageSkew;
+  recognizeRegion: RecognizeRegion;
 }
 
-const MIN_LINE_CONFIDENCE = 0.5;
 /** A page is upright if confident characters fill this share of its lines. */
 const MIN_UPRIGHT_COVERAGE = 0.4;
+/** The rule of a table is read as a vertical bar. */
+const LINE_BORDER_PATTERN = /^[| ]+|[| ]+$/g;
 
-function isClearlyUpright({regions, readings}: Page): boolean {
-  const characterCapacity = sumBy(regions, ({width, height}) => Math.max(width / height, height / width));
-  return sumBy(readings, countConfidentCharacters) >= MIN_UPRIGHT_COVERAGE * characterCapacity;
+function isClearlyUpright(lines: RecognizedLine[]): boolean {
+  const characterCapacity = sumBy(lines, ({region: {width, height}}) => Math.max(width / height, height / width));
+  const confidentCount = sumBy(lines, ({characters}) => countConfidentCharacters(characters));
+  return confidentCount >= MIN_UPRIGHT_COVERAGE * characterCapacity;
 }
 
-function buildTextLines({regions, readings, skew}: Page, roadNames: RoadNames): TextLine[] {
+function buildTextLines(lines: RecognizedLine[], skew: PageSkew, roadNames: RoadNames): TextLine[] {
+  const readings = lines.map(({characters}) => characters);
   return correctAddresses(readings, roadNames)
     .map((characters, index) => ({
-      text: joinCharacters(characters).trim(),
-      box: deskewRegion(regions[index]!, skew),
+      text: joinCharacters(characters).replace(LINE_BORDER_PATTERN, ''),
+      box: deskewRegion(lines[index]!.region, skew),
       confidence: meanBy(characters, 'probability'),
     }))
-    .filter(({text, confidence}) => text !== '' && confidence >= MIN_LINE_CONFIDENCE);
+    .filter(({text}) => text !== '');
 }
 
 export async function loadTextReader(outputLayer: OutputLayer, roadNames: RoadNames): Promise<ReadTextLines> {
@@ -43,19 +48,24 @@ export async function loadTextReader(outputLayer: OutputLayer, roadNames: RoadNa
   const recognizeLine = await loadTextRecognizer(outputLayer);
 
   async function readPage(image: RgbImage): Promise<Page> {
-    const layout = await detectText(image);
-    const readings: RecognizedCharacter[][] = [];
-    for (const region of layout.regions) {
-      readings.push(isHorizontal(region) ? await recognizeLine(image, region) : []);
+    const recognizeRegion: RecognizeRegion = (region) => recognizeLine(image, region);
+    const {regions, skew} = await detectText(image);
+    const lines: RecognizedLine[] = [];
+    for (const region of regions) {
+      lines.push({region, characters: isHorizontal(region) ? await recognizeRegion(region) : []});
     }
-    return {...layout, readings};
+    return {lines, skew, recognizeRegion};
+  }
+
+  async function readUprightPage(image: RgbImage): Promise<Page> {
+    const page = await readPage(image);
+    const regions = page.lines.map(({region}) => region);
+    const degrees = isClearlyUpright(page.lines) ? 0 : await findRotation(page.recognizeRegion, regions);
+    return degrees === 0 ? page : readPage(await renderRgbImage(openRgbImage(image).rotate(degrees)));
   }
 
   return async (image) => {
-    const page = await readPage(image);
-    const degrees = isClearlyUpright(page) ? 0 : await findRotation(recognizeLine, image, page.regions);
-    const uprightPage =
-      degrees === 0 ? page : await readPage(await renderRgbImage(openRgbImage(image).rotate(degrees)));
-    return buildTextLines(uprightPage, roadNames);
+    const {lines, skew, recognizeRegion} = await readUprightPage(image);
+    return buildTextLines(await refineLines(recognizeRegion, lines), skew, roadNames);
   };
 }

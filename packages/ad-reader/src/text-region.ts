@@ -24,3 +24,19 @@ export function moveRegion(region: TextRegion, offsetX: number, offsetY: number)
 export function isHorizontal({width, height}: TextRegion): boolean {
   return height <= 2 * width;
 }
+
+export function containsCenter(outer: TextRegion, inner: TextRegion): boolean {
+  const offsetX = inner.centerX - outer.centerX;
+  const offsetY = inner.centerY - outer.centerY;
+  const cosine = Math.cos(outer.angle);
+  const sine = Math.sin(outer.angle);
+  return (
+    Math.abs(offsetX * cosine + offsetY * sine) <= outer.width / 2 &&
+    Math.abs(offsetY * cosine - offsetX * sine) <= outer.height / 2
+  );
+}
+
+/** Returns the span of `region`'s line from `startX` to `endX`, which are offsets from its center and may exceed it. */
+export function sliceRegion(region: TextRegion, startX: number, endX: number): TextRegion {
+  return {...moveRegion(region, (startX + endX) / 2, 0), width: endX - startX};
+}

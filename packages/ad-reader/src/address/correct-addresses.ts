@@ -1,7 +1,7 @@
 import {CITIES, normalizeRegionName} from '@viewing-notes/domain/geography/districts';
+import type {RoadNames} from '@viewing-notes/domain/listing/extract-listing';
 import sortBy from 'lodash/sortBy.js';
 import {joinCharacters, type Candidate, type RecognizedCharacter} from '../recognition/decode-frames.ts';
-import type {RoadNames} from './road-names.ts';
 
 /** A name replaces what was read only if the recognizer itself gives it this probability. */
 const MIN_NAME_PROBABILITY = 0.01;

@@ -1,11 +1,9 @@
 import {normalizeRegionName} from '@viewing-notes/domain/geography/districts';
+import type {RoadNames} from '@viewing-notes/domain/listing/extract-listing';
 import {parse} from 'csv-parse/sync';
 import {existsSync} from 'node:fs';
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
-
-/** The roads of each district, keyed by its full name, such as 臺北市大安區. 台 is written as 臺. */
-export type RoadNames = ReadonlyMap<string, ReadonlySet<string>>;
 
 /** Reads the Ministry of the Interior's road list. The result is empty when `openDataDirectory` lacks it. */
 export async function readRoadNames(openDataDirectory: string): Promise<RoadNames> {

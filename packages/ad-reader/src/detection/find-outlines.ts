@@ -6,7 +6,7 @@ export interface Point {
 }
 
 const MIN_PIXEL_PROBABILITY = 0.3;
-const MIN_MEAN_PROBABILITY = 0.5;
+const MIN_MEAN_PROBABILITY = 0.45;
 const MIN_PIXEL_COUNT = 9;
 
 /** Returns the centers of the boundary pixels of each connected area of text in `map`. */

@@ -9,9 +9,9 @@ const SEARCH_HEIGHT_RATIO = 1.4;
 /** The central share of the band's rows that is taken to be text. */
 const CORE_ROW_SHARE = 0.25;
 /** A row is text if its edge strength is this far from the background's toward the core's. */
-const MIN_RELATIVE_STRENGTH = 0.12;
+const MIN_RELATIVE_STRENGTH = 0.09;
 /** The height of a region relative to its glyphs, in the middle of the range that training uses. */
-export const REGION_TO_GLYPH_RATIO = 1.36;
+const REGION_TO_GLYPH_RATIO = 1.36;
 const SIDE_MARGIN_RATIO = 0.1;
 
 /** Returns the summed horizontal contrast of each row. Underlines and table rules have none. */

@@ -1,6 +1,6 @@
 import type {TextBox} from '@viewing-notes/domain/listing/listing-fields';
-import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import {calculateQuantile} from '../quantile.ts';
 import type {TextRegion} from '../text-region.ts';
 
 /** The direction of a page's rows. In a photo taken at a slant it changes from the top of the page to the bottom. */
@@ -16,6 +16,8 @@ export interface PageSkew {
 const MIN_ASPECT_RATIO = 5;
 /** In radians. A line further than this from the median angle is a decoration or a watermark. */
 const MAX_ANGLE_DEVIATION = 0.09;
+/** In radians. Smaller angles are measurement noise in a screenshot. */
+const MAX_STRAIGHT_ANGLE = 0.004;
 
 function getWeight({width}: TextRegion): number {
   return width ** 2;
@@ -24,11 +26,12 @@ function getWeight({width}: TextRegion): number {
 /** Fits a line to the angles of `cores` by weighted least squares. */
 export function estimatePageSkew(cores: TextRegion[]): PageSkew {
   const longCores = cores.filter(({width, height}) => width > MIN_ASPECT_RATIO * height);
-  const medianCore = sortBy(longCores, 'angle')[Math.floor(longCores.length / 2)];
-  if (!medianCore) {
+  const angles = longCores.map(({angle}) => angle);
+  if (calculateQuantile(angles.map(Math.abs), 0.5) < MAX_STRAIGHT_ANGLE) {
     return {centerX: 0, centerY: 0, angle: 0, anglePerPixel: 0};
   }
-  const inliers = longCores.filter(({angle}) => Math.abs(angle - medianCore.angle) < MAX_ANGLE_DEVIATION);
+  const medianAngle = calculateQuantile(angles, 0.5);
+  const inliers = longCores.filter(({angle}) => Math.abs(angle - medianAngle) < MAX_ANGLE_DEVIATION);
   function calculateMean(getValue: (core: TextRegion) => number): number {
     return sumBy(inliers, (core) => getWeight(core) * getValue(core)) / sumBy(inliers, getWeight);
   }

@@ -3,6 +3,7 @@ import type {RgbImage} from '../image/rgb-image.ts';
 import {createSession} from '../onnx/create-session.ts';
 import {fuseNodes} from '../onnx/fuse-nodes.ts';
 import {readModel} from '../onnx/onnx-model.ts';
+import {calculateQuantile} from '../quantile.ts';
 import {isHorizontal, type TextRegion} from '../text-region.ts';
 import {findOutlines, type Point} from './find-outlines.ts';
 import {expandRegion, fitRegion, fitRegionAtAngle} from './fit-region.ts';
@@ -45,8 +46,10 @@ function buildLayout(image: RgbImage, outlines: Point[][]): PageLayout {
 
 /** Returns the lower quartile of the line heights, or 0 without lines. A sideways line's height is its width. */
 function getSmallLineHeight(regions: TextRegion[]): number {
-  const heights = regions.map(({width, height}) => Math.min(width, height)).sort((left, right) => left - right);
-  return heights[Math.floor(heights.length / 4)] ?? 0;
+  return calculateQuantile(
+    regions.map(({width, height}) => Math.min(width, height)),
+    0.25,
+  );
 }
 
 /** Detection time is proportional to the pixel count, so a high resolution is used only if the text is small. */

@@ -8,7 +8,8 @@ export interface Candidate {
 export interface RecognizedCharacter extends Candidate {
   /** The plausible readings, most probable first. */
   candidates: Candidate[];
-  frameIndex: number;
+  /** From the center of the line's region to the center of the glyph, in image pixels. */
+  offsetX: number;
 }
 
 const MIN_CANDIDATE_PROBABILITY = 0.002;
@@ -36,10 +37,15 @@ function isSameGlyph(left: Candidate, right: Candidate): boolean {
  * Greedy CTC decoding of one row of class probabilities for each frame. A frame counts as a character when all
  * characters together outweigh the blank, so that a glyph with several similar readings is not dropped.
  */
-export function decodeFrames(probabilities: Float32Array, classTexts: string[]): RecognizedCharacter[] {
+export function decodeFrames(
+  probabilities: Float32Array,
+  classTexts: string[],
+  regionWidth: number,
+): RecognizedCharacter[] {
   const characters: RecognizedCharacter[] = [];
+  const frameCount = probabilities.length / classTexts.length;
   let isAfterBlank = true;
-  for (let frameIndex = 0; frameIndex < probabilities.length / classTexts.length; frameIndex++) {
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
     const frame = probabilities.subarray(frameIndex * classTexts.length, (frameIndex + 1) * classTexts.length);
     const candidates = frame[BLANK_CLASS_INDEX]! < 0.5 ? listCandidates(frame, classTexts) : [];
     const [best] = candidates;
@@ -48,10 +54,11 @@ export function decodeFrames(probabilities: Float32Array, classTexts: string[]):
     if (!best) {
       continue;
     }
+    const character = {...best, candidates, offsetX: ((frameIndex + 0.5) / frameCount - 0.5) * regionWidth};
     if (!previous || !isSameGlyph(previous, best)) {
-      characters.push({...best, candidates, frameIndex});
+      characters.push(character);
     } else if (best.probability > previous.probability) {
-      characters[characters.length - 1] = {...best, candidates, frameIndex};
+      characters[characters.length - 1] = character;
     }
   }
   return characters;

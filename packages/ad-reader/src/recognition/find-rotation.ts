@@ -1,10 +1,9 @@
 import maxBy from 'lodash/maxBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import type {RgbImage} from '../image/rgb-image.ts';
 import type {TextRegion} from '../text-region.ts';
 import type {RecognizedCharacter} from './decode-frames.ts';
-import type {RecognizeLine} from './text-recognizer.ts';
+import type {RecognizeRegion} from './text-recognizer.ts';
 
 const PROBE_COUNT = 4;
 const MAX_PROBE_ASPECT_RATIO = 6;
@@ -23,12 +22,8 @@ function turnRegion(region: TextRegion, quarterTurnCount: number): TextRegion {
   return {...region, ...size, angle: region.angle - (quarterTurnCount * Math.PI) / 2};
 }
 
-/** Reads the longest lines in all four directions, and returns the clockwise degrees that make `image` upright. */
-export async function findRotation(
-  recognizeLine: RecognizeLine,
-  image: RgbImage,
-  regions: TextRegion[],
-): Promise<number> {
+/** Reads the longest lines in all four directions, and returns the clockwise degrees that make the image upright. */
+export async function findRotation(recognizeRegion: RecognizeRegion, regions: TextRegion[]): Promise<number> {
   const results: {degrees: number; score: number}[] = [];
   for (const quarterTurnCount of [0, 1, 2, 3]) {
     const lines = regions
@@ -37,7 +32,7 @@ export async function findRotation(
     const readings: RecognizedCharacter[][] = [];
     for (const line of sortBy(lines, 'width').slice(-PROBE_COUNT)) {
       readings.push(
-        await recognizeLine(image, {...line, width: Math.min(line.width, MAX_PROBE_ASPECT_RATIO * line.height)}),
+        await recognizeRegion({...line, width: Math.min(line.width, MAX_PROBE_ASPECT_RATIO * line.height)}),
       );
     }
     results.push({degrees: 90 * quarterTurnCount, score: sumBy(readings, countConfidentCharacters)});

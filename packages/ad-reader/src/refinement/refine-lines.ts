@@ -1,0 +1,68 @@
+import {calculateQuantile} from '../quantile.ts';
+import {joinCharacters, type RecognizedCharacter} from '../recognition/decode-frames.ts';
+import type {RecognizedLine, RecognizeRegion} from '../recognition/text-recognizer.ts';
+import {containsCenter, moveRegion, type TextRegion} from '../text-region.ts';
+import {completeNumber} from './complete-number.ts';
+import {readSmallUnit} from './read-small-unit.ts';
+
+/** Relative to the lower quartile of the page's line heights. */
+const MIN_HEADLINE_HEIGHT_RATIO = 1.3;
+/** The size of the square in which two readings are the same glyph, relative to the lower of their lines. */
+const GLYPH_SIZE_RATIO = 0.6;
+
+/** Returns the distance from `character` to the nearer end of its line, in line heights. */
+function getEndDistance({offsetX}: RecognizedCharacter, region: TextRegion): number {
+  return (region.width / 2 - Math.abs(offsetX)) / region.height;
+}
+
+/** Adjacent regions can overlap. A glyph that both contain stays in the one whose end does not cut it off. */
+function removeSharedGlyphs({region, characters}: RecognizedLine, lines: RecognizedLine[]): RecognizedLine {
+  function belongsToLine(character: RecognizedCharacter, other: RecognizedLine): boolean {
+    const size = GLYPH_SIZE_RATIO * Math.min(region.height, other.region.height);
+    const glyphRegion = {...moveRegion(region, character.offsetX, 0), width: size, height: size};
+    return (
+      containsCenter(other.region, glyphRegion) &&
+      other.characters.some(
+        (otherCharacter) =>
+          containsCenter(glyphRegion, moveRegion(other.region, otherCharacter.offsetX, 0)) &&
+          getEndDistance(otherCharacter, other.region) > getEndDistance(character, region),
+      )
+    );
+  }
+  const otherLines = lines.filter((line) => line.region !== region);
+  const ownCharacters = characters.filter(
+    (character) =>
+      getEndDistance(character, region) > 1 || !otherLines.some((other) => belongsToLine(character, other)),
+  );
+  return {region, characters: ownCharacters};
+}
+
+function isFragmentOf(fragment: RecognizedLine, line: RecognizedLine): boolean {
+  return containsCenter(line.region, fragment.region) && /^[\d,.]+$/.test(joinCharacters(fragment.characters));
+}
+
+/** Corrects the faults that come from the detector's choice of where lines start and end. */
+export async function refineLines(
+  recognizeRegion: RecognizeRegion,
+  detectedLines: RecognizedLine[],
+): Promise<RecognizedLine[]> {
+  let lines = detectedLines
+    .map((line) => removeSharedGlyphs(line, detectedLines))
+    .filter(({characters}) => characters.length > 0);
+  const bodyHeight = calculateQuantile(
+    lines.map(({region}) => region.height),
+    0.25,
+  );
+  const headlines = lines.filter(
+    ({region}) => region.height >= MIN_HEADLINE_HEIGHT_RATIO * bodyHeight || lines.length === 1,
+  );
+
+  for (const headline of headlines) {
+    if (lines.includes(headline)) {
+      const completedLine = await completeNumber(recognizeRegion, headline);
+      const otherLines = lines.filter((line) => line !== headline && !isFragmentOf(line, completedLine));
+      lines = [...otherLines, await readSmallUnit(recognizeRegion, completedLine, otherLines)];
+    }
+  }
+  return lines;
+}

@@ -76,8 +76,6 @@ export interface SaveStore {
   removeSave(noteId: string): void;
   /** Replaces the stored copy of a saved note with a fetched one, or with null after a 404. Ignores unsaved notes. */
   refreshSavedNote(noteId: string, note: PublicNote | null): void;
-  /** Reports each save or memo that the server refused. A new save is rolled back, unless it has a memo to keep. */
-  subscribeToRejections(onRejection: (code: ErrorCode) => void): Unsubscribe;
 }
 
 export interface SettingsStore {

@@ -173,6 +173,29 @@ describe('a switch to public', () => {
     expect((await owner.getNote(noteId)).visibility).toBe('private');
   });
 
+  test('is rejected when a merge brings back text that the user deleted', async () => {
+    const {phone, tablet, owner, noteId} = await startWithSyncedNote({notes: 'Bright. Door code 1234.'});
+    tablet.editNote(noteId, {notes: 'Bright. Door code 1234. Noisy.'});
+    await tablet.waitUntilIdle();
+
+    phone.editNote(noteId, {notes: 'Bright.'}, 'public');
+    await phone.waitUntilIdle();
+
+    expect((await owner.getNote(noteId)).visibility).toBe('private');
+    expect(phone.getNote(noteId).rejection).toEqual({code: 'revision_conflict'});
+  });
+
+  test('applies after a merge of different fields', async () => {
+    const {phone, tablet, owner, noteId} = await startWithSyncedNote();
+    tablet.editNote(noteId, {areaPing: 20});
+    await tablet.waitUntilIdle();
+
+    phone.editNote(noteId, {notes: 'Bright.'}, 'public');
+    await phone.waitUntilIdle();
+
+    expect((await owner.getNote(noteId)).visibility).toBe('public');
+  });
+
   test('from a stale device is rejected and never retried', async () => {
     const {phone, tablet, owner, noteId} = await startWithSyncedNote();
     await switchAndSync(tablet, noteId, 'public', 'private');

@@ -1,4 +1,5 @@
 import difference from 'lodash/difference.js';
+import get from 'lodash/get.js';
 import intersection from 'lodash/intersection.js';
 import isEqual from 'lodash/isEqual.js';
 import mapValues from 'lodash/mapValues.js';
@@ -29,6 +30,20 @@ export function mergeNoteContent(versions: MergeVersions<NoteContent>): NoteCont
     },
   };
   return noteContentSchema.safeParse(mergedContent).data ?? null;
+}
+
+/**
+ * Whether a switch to public that came with `local` still holds for its merge result. Keeping both versions of a text
+ * can bring back words that the user deleted in order to publish.
+ */
+export function isSafeToPublish({base, local}: MergeVersions<NoteContent>, mergedContent: NoteContent | null): boolean {
+  const publicTextPaths = ['notes', 'agentRating.comment'];
+  return (
+    mergedContent !== null &&
+    publicTextPaths.every(
+      (path) => get(local, path) === get(base, path) || get(local, path) === get(mergedContent, path),
+    )
+  );
 }
 
 function selectField<Value, Key extends keyof Value>(

@@ -1,9 +1,15 @@
-/** One index for each pair of a My Notes filter and sort. The list queries scan them backward. */
+import difference from 'lodash/difference.js';
+
+/**
+ * One index for each pair of a My Notes filter and sort. The list queries scan them backward, and test any further
+ * filters on the trailing columns.
+ */
 const INITIAL_LIST_INDEXES = [[], ['deal_type'], ['city'], ['decision_status']].flatMap((filterColumns) =>
   [[], ['price DESC'], ['price_per_ping DESC'], ['overall_score'], ['viewed_on']].map((sortColumns) => {
     const columns = [...filterColumns, ...sortColumns, 'created_at_ms'];
+    const trailingColumns = difference(['deal_type', 'city', 'decision_status'], filterColumns);
     const indexName = `note_summaries_${columns.join('_').replace(' DESC', '')}`;
-    return `CREATE INDEX ${indexName} ON note_summaries (${columns.join(', ')})`;
+    return `CREATE INDEX ${indexName} ON note_summaries (${[...columns, 'sequence', ...trailingColumns].join(', ')})`;
   }),
 );
 
@@ -47,8 +53,17 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     `CREATE TABLE photo_files (
       photo_id TEXT NOT NULL,
       size TEXT NOT NULL,
+      is_complete INTEGER NOT NULL,
+      note_count INTEGER NOT NULL,
       PRIMARY KEY (photo_id, size)
     ) STRICT, WITHOUT ROWID`,
+    'CREATE INDEX photo_files_without_note ON photo_files (note_count) WHERE note_count = 0',
+    `CREATE TRIGGER increment_note_count AFTER INSERT ON note_photos BEGIN
+      UPDATE photo_files SET note_count = note_count + 1 WHERE photo_id = NEW.photo_id;
+    END`,
+    `CREATE TRIGGER decrement_note_count AFTER DELETE ON note_photos BEGIN
+      UPDATE photo_files SET note_count = note_count - 1 WHERE photo_id = OLD.photo_id;
+    END`,
     `CREATE TABLE drafts (
       note_id TEXT PRIMARY KEY,
       draft_json TEXT NOT NULL

@@ -2,12 +2,10 @@ import type {EngagementCounts} from '@viewing-notes/domain/api/notes';
 import type {NoteContent} from '@viewing-notes/domain/notes/note-content';
 import type {Visibility} from '@viewing-notes/domain/notes/note-enums';
 import type {Database} from '../database/database.ts';
+import {SWITCH_KINDS, type OutboxEntry} from '../outbox/outbox-entry.ts';
 import {deleteEntries, findEntry, listEntries} from '../outbox/outbox-rows.ts';
 import {reconcileNotePhotos} from '../photos/note-photo-rows.ts';
 import {writeNoteSummary} from './note-summary-rows.ts';
-
-/** The outbox entries that belong to an existing note. */
-export const NOTE_ENTRY_KINDS = ['content', 'publish', 'unpublish', 'upload'] as const;
 
 /** What the server last reported about a note, other than its content. */
 export interface NoteServerState extends EngagementCounts {
@@ -45,20 +43,33 @@ export interface NoteRecord {
   serverState: NoteServerState;
 }
 
-export function readNote(database: Database, noteId: string): NoteRecord | null {
-  const [row] = database.selectRows<{created_at: string; content_json: string; server_state_json: string}>(
-    'SELECT created_at, content_json, server_state_json FROM notes WHERE id = ?',
-    [noteId],
-  );
-  if (!row) {
-    return null;
-  }
+interface NoteRow {
+  id: string;
+  created_at: string;
+  content_json: string;
+  server_state_json: string;
+}
+
+function parseNote(row: NoteRow): NoteRecord {
   return {
-    id: noteId,
+    id: row.id,
     createdAt: row.created_at,
     content: JSON.parse(row.content_json),
     serverState: JSON.parse(row.server_state_json),
   };
+}
+
+export function readNote(database: Database, noteId: string): NoteRecord | null {
+  const [row] = database.selectRows<NoteRow>('SELECT * FROM notes WHERE id = ?', [noteId]);
+  return row ? parseNote(row) : null;
+}
+
+/** Newest first. */
+export function readAllNotes(database: Database): NoteRecord[] {
+  const rows = database.selectRows<NoteRow>(
+    'SELECT notes.* FROM note_summaries JOIN notes ON id = note_id ORDER BY created_at_ms DESC, sequence DESC',
+  );
+  return rows.map(parseNote);
 }
 
 /** Also rewrites the rows that derive from the note, so call it after changing the note's visibility entries. */
@@ -69,7 +80,7 @@ export function writeNote(database: Database, note: NoteRecord): void {
      SET content_json = excluded.content_json, server_state_json = excluded.server_state_json`,
     [note.id, note.createdAt, JSON.stringify(note.content), JSON.stringify(note.serverState)],
   );
-  writeNoteSummary(database, note, getChosenVisibility(database, note));
+  writeNoteSummary(database, note, getChosenVisibility(note, listEntries(database, note.id, SWITCH_KINDS)));
   reconcileNotePhotos(database, note);
 }
 
@@ -79,9 +90,9 @@ export function deleteNoteRows(database: Database, noteId: string): void {
   deleteEntries(database, noteId, ['content', 'publish', 'upload']);
 }
 
-export function getChosenVisibility(database: Database, note: NoteRecord): Visibility {
-  const latestSwitch = listEntries(database, note.id, ['publish', 'unpublish'])
-    .filter(({rejection}) => rejection === null)
+export function getChosenVisibility(note: NoteRecord, entries: OutboxEntry[]): Visibility {
+  const latestSwitch = entries
+    .filter(({kind, rejection}) => kind === 'unpublish' || (kind === 'publish' && rejection === null))
     .at(-1);
   if (!latestSwitch) {
     return note.serverState.visibility;

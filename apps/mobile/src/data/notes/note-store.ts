@@ -5,16 +5,16 @@ import {deleteDraft} from '../drafts/draft-rows.ts';
 import {clearRejection, deleteEntries, deleteEntry, findEntry, insertEntry} from '../outbox/outbox-rows.ts';
 import {deleteSaveRow} from '../saves/save-rows.ts';
 import {enqueueVisibility} from './enqueue-visibility.ts';
-import {getLocalNote} from './get-local-note.ts';
+import {getLocalNote, listLocalNotes} from './local-notes.ts';
 import {deleteNoteRows, mayExistOnServer, readNote, writeNote, type NoteRecord} from './note-rows.ts';
-import {listAllNoteIds, listCities, listNoteIds} from './note-summary-rows.ts';
+import {listCities, listNoteIds} from './note-summary-rows.ts';
 import {saveNote, setDecisionStatus} from './save-note.ts';
 
 export function createNoteStore({database, photoFiles}: AccountContext, requestSync: () => void): NoteStore {
   function commitNoteChange<Result>(noteId: string, applyChange: () => Result): Result {
     const previousPhotos = readNote(database, noteId)?.content.photos ?? [];
     const result = database.runTransaction(applyChange);
-    void photoFiles.deleteUnlistedPhotos(previousPhotos.map(({id}) => id));
+    void photoFiles.deletePhotosIfUnlisted(previousPhotos.map(({id}) => id));
     requestSync();
     return result;
   }
@@ -29,7 +29,7 @@ export function createNoteStore({database, photoFiles}: AccountContext, requestS
 
   return {
     listNoteIds: (query, limit) => listNoteIds(database, query, limit),
-    listAllNotes: () => listAllNoteIds(database).flatMap((noteId) => getLocalNote(database, noteId) ?? []),
+    listAllNotes: () => listLocalNotes(database),
     listCities: () => listCities(database),
     getNote: (noteId) => getLocalNote(database, noteId),
     saveNote: (save) => commitNoteChange(save.noteId, () => saveNote(database, save)),

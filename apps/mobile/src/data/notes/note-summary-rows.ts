@@ -72,6 +72,8 @@ export function listNoteIds(database: Database, query: NoteListQuery, limit: num
     {sql: 'deal_type = ?', value: query.dealType},
     {sql: 'city = ?', value: query.city},
     {sql: 'decision_status = ?', value: query.decisionStatus},
+    // Rules out most rows before the slower subquery runs.
+    {sql: 'instr(search_text, ?) > 0', value: searchWords?.[0] ?? null},
     {sql: CONTAINS_ALL_WORDS, value: searchWords && JSON.stringify(searchWords)},
   ].filter(({value}) => value !== null);
   const whereClause = conditions.length > 0 ? `WHERE ${conditions.map(({sql}) => sql).join(' AND ')}` : '';
@@ -79,11 +81,6 @@ export function listNoteIds(database: Database, query: NoteListQuery, limit: num
     `SELECT note_id FROM note_summaries ${whereClause} ORDER BY ${ORDER_BY_SORT[query.sort]} LIMIT ?`,
     [...conditions.map(({value}) => value), limit],
   );
-  return rows.map((row) => row.note_id);
-}
-
-export function listAllNoteIds(database: Database): string[] {
-  const rows = database.selectRows<{note_id: string}>(`SELECT note_id FROM note_summaries ORDER BY ${NEWEST_FIRST}`);
   return rows.map((row) => row.note_id);
 }
 

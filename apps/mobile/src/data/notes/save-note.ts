@@ -1,4 +1,4 @@
-import {mergeNoteContent} from '@viewing-notes/domain/notes/merge-note-content';
+import {isSafeToPublish, mergeNoteContent} from '@viewing-notes/domain/notes/merge-note-content';
 import {noteContentSchema, type NoteContent} from '@viewing-notes/domain/notes/note-content';
 import type {DecisionStatus, Visibility} from '@viewing-notes/domain/notes/note-enums';
 import isEqual from 'lodash/isEqual.js';
@@ -9,7 +9,7 @@ import {deleteDraft} from '../drafts/draft-rows.ts';
 import {detachUnseenConflictDraft, saveConflictDraft} from '../drafts/recovery-drafts.ts';
 import {findEntry, insertEntry, updateEntry} from '../outbox/outbox-rows.ts';
 import {omitUnavailablePhotos} from '../photos/photo-file-rows.ts';
-import {enqueueVisibility} from './enqueue-visibility.ts';
+import {enqueueVisibility, rejectPendingPublish} from './enqueue-visibility.ts';
 import {INITIAL_SERVER_STATE, readNote, writeNote, type NoteRecord} from './note-rows.ts';
 
 /** Implements `NoteStore.saveNote` inside the caller's transaction. */
@@ -44,15 +44,18 @@ function createNote(database: Database, noteId: string, content: NoteContent, vi
 }
 
 function updateNote(database: Database, note: NoteRecord, {content, baseContent, visibility}: NoteSave): void {
-  const mergedContent = mergeNoteContent({base: baseContent ?? note.content, local: content, remote: note.content});
+  const versions = {base: baseContent ?? note.content, local: content, remote: note.content};
+  const mergedContent = mergeNoteContent(versions);
   if (!mergedContent) {
     saveConflictDraft(database, note, content);
   }
   const savedContent = omitUnavailablePhotos(database, mergedContent ?? note.content, note.content.photos);
   enqueueContent(database, note, savedContent);
-  // Without the edit, publishing would expose text that the user meant to replace.
-  if (visibility === 'private' || (visibility === 'public' && mergedContent)) {
+  if (visibility) {
     enqueueVisibility(database, note, visibility);
+  }
+  if (!isSafeToPublish(versions, mergedContent)) {
+    rejectPendingPublish(database, note.id);
   }
   writeNote(database, {...note, content: savedContent});
 }

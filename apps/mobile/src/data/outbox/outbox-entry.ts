@@ -28,6 +28,8 @@ export interface OutboxDataByKind {
 
 export type OutboxKind = keyof OutboxDataByKind;
 
+export const SWITCH_KINDS = ['publish', 'unpublish'] as const;
+
 export type OutboxEntry<Kinds extends OutboxKind = OutboxKind> = {
   [Kind in Kinds]: {
     id: number;

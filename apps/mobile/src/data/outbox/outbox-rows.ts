@@ -19,6 +19,10 @@ function parseEntry<Kind extends OutboxKind>(row: OutboxRow): OutboxEntry<Kind> 
   };
 }
 
+function parseEntries<Kind extends OutboxKind>(rows: OutboxRow[], kinds: readonly Kind[]): OutboxEntry<Kind>[] {
+  return rows.filter((row) => kinds.some((kind) => kind === row.kind)).map((row) => parseEntry(row));
+}
+
 /** Returns null when the entry was deleted or replaced, as can happen during its request. */
 export function getEntry<Kind extends OutboxKind>(database: Database, entryId: number): OutboxEntry<Kind> | null {
   const [row] = database.selectRows<OutboxRow>('SELECT * FROM outbox WHERE id = ?', [entryId]);
@@ -30,10 +34,14 @@ export function listEntries<Kind extends OutboxKind>(
   recordId: string,
   kinds: readonly Kind[],
 ): OutboxEntry<Kind>[] {
-  return database
-    .selectRows<OutboxRow>('SELECT * FROM outbox WHERE record_id = ? ORDER BY id', [recordId])
-    .filter((row) => kinds.some((kind) => kind === row.kind))
-    .map((row) => parseEntry(row));
+  return parseEntries(database.selectRows('SELECT * FROM outbox WHERE record_id = ? ORDER BY id', [recordId]), kinds);
+}
+
+export function listAllEntries<Kind extends OutboxKind>(
+  database: Database,
+  kinds: readonly Kind[],
+): OutboxEntry<Kind>[] {
+  return parseEntries(database.selectRows('SELECT * FROM outbox ORDER BY id'), kinds);
 }
 
 export function findEntry<Kind extends OutboxKind>(

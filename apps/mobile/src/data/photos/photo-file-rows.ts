@@ -2,39 +2,37 @@ import type {PhotoSize} from '@viewing-notes/domain/api/images';
 import type {PhotoReference} from '@viewing-notes/domain/notes/note-content';
 import type {Database} from '../database/database.ts';
 
-/** A completely written file. Its row is inserted after the write and deleted before the file. */
 export interface PhotoFile {
   photoId: string;
   size: PhotoSize;
 }
 
-const SELECT_FILES = 'SELECT photo_id AS photoId, size FROM photo_files';
-
-const IS_UNLISTED = `
-  NOT EXISTS (SELECT 1 FROM note_photos WHERE note_photos.photo_id = photo_files.photo_id)
-  AND photo_id NOT IN (
-    SELECT value ->> 'id' FROM drafts, json_each(draft_json, '$.values.photos')
-    UNION ALL
-    SELECT value ->> 'id' FROM outbox, json_each(data_json, '$.sent.value.photos') WHERE kind = 'content'
-  )`;
-
 export function hasPhotoFile(database: Database, {photoId, size}: PhotoFile): boolean {
-  return database.selectRows(`${SELECT_FILES} WHERE photo_id = ? AND size = ?`, [photoId, size]).length > 0;
+  const sql = 'SELECT 1 FROM photo_files WHERE photo_id = ? AND size = ? AND is_complete = 1';
+  return database.selectRows(sql, [photoId, size]).length > 0;
 }
 
-export function listPhotoFiles(database: Database): PhotoFile[] {
-  return database.selectRows(SELECT_FILES);
+export function listUnlistedPhotoFiles(database: Database): PhotoFile[] {
+  return database.selectRows(
+    `SELECT photo_id AS photoId, size FROM photo_files WHERE note_count = 0 AND photo_id NOT IN (
+       SELECT value ->> 'id' FROM drafts, json_each(draft_json, '$.values.photos')
+       UNION ALL
+       SELECT value ->> 'id' FROM outbox, json_each(data_json, '$.sent.value.photos') WHERE kind = 'content'
+     )`,
+  );
 }
 
-/** The files of those `photoIds` that no note, draft or sent payload lists. */
-export function findUnlistedPhotoFiles(database: Database, photoIds: readonly string[]): PhotoFile[] {
-  return database.selectRows(`${SELECT_FILES} WHERE photo_id IN (SELECT value FROM json_each(?)) AND ${IS_UNLISTED}`, [
-    JSON.stringify(photoIds),
-  ]);
-}
-
-export function insertPhotoFileRow(database: Database, {photoId, size}: PhotoFile): void {
-  database.executeStatement('REPLACE INTO photo_files (photo_id, size) VALUES (?, ?)', [photoId, size]);
+/** A file has an incomplete row while it is written or deleted, so a crash leaves no file without a row. */
+export function writePhotoFileRow(
+  database: Database,
+  {photoId, size}: PhotoFile,
+  {isComplete}: {isComplete: boolean},
+): void {
+  database.executeStatement(
+    `REPLACE INTO photo_files (photo_id, size, is_complete, note_count)
+     SELECT ?, ?, ?, count(*) FROM note_photos WHERE photo_id = ?`,
+    [photoId, size, Number(isComplete), photoId],
+  );
 }
 
 export function deletePhotoFileRow(database: Database, {photoId, size}: PhotoFile): void {

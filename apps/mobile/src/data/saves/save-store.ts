@@ -12,7 +12,7 @@ import {deleteEntries, findEntry, insertEntry, updateEntry} from '../outbox/outb
 import {deleteSaveRow, listSavedNoteIds, readSave, writeSave} from './save-rows.ts';
 
 export function createSaveStore(context: AccountContext, requestSync: () => void): SaveStore {
-  const {database, rejections} = context;
+  const {database} = context;
 
   function commitSaveChange(applyChange: () => void): void {
     database.runTransaction(applyChange);
@@ -41,13 +41,16 @@ export function createSaveStore(context: AccountContext, requestSync: () => void
         return;
       }
       const isAvailableAgain = save.note === null && findEntry(database, noteId, 'save')?.rejection;
-      if (isAvailableAgain) {
-        commitSaveChange(() => writeMemo(database, {...save, note}, save.memo));
-      } else {
-        database.runTransaction(() => writeSave(database, {...save, note}));
+      try {
+        if (isAvailableAgain) {
+          commitSaveChange(() => writeMemo(database, {...save, note}, save.memo));
+        } else {
+          database.runTransaction(() => writeSave(database, {...save, note}));
+        }
+      } catch {
+        // A full disk must not fail the request that fetched `note`; a later pull stores the same change.
       }
     },
-    subscribeToRejections: rejections.subscribe,
   };
 }
 

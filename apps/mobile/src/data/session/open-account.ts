@@ -77,7 +77,7 @@ export async function openAccount(
   });
   const requestSync = (): void => void sync.syncNow();
 
-  const orphanDeletion = context.photoFiles.deleteOrphanedFiles();
+  const fileDeletion = context.photoFiles.deleteAllUnlistedFiles();
   signal.addEventListener('abort', services.network.subscribe(requestSync));
   requestSync();
 
@@ -98,7 +98,7 @@ export async function openAccount(
     stopRequests: () => requestController.abort(),
     async close() {
       requestController.abort();
-      await Promise.all([sync.waitUntilIdle(), orphanDeletion]);
+      await Promise.all([sync.waitUntilIdle(), fileDeletion]);
       database.close();
     },
   };

@@ -1,5 +1,5 @@
 import {noteConflictSchema, ownNoteSchema, type NoteWrite, type OwnNote} from '@viewing-notes/domain/api/notes';
-import {mergeNoteContent} from '@viewing-notes/domain/notes/merge-note-content';
+import {isSafeToPublish, mergeNoteContent} from '@viewing-notes/domain/notes/merge-note-content';
 import type {NoteContent} from '@viewing-notes/domain/notes/note-content';
 import isEqual from 'lodash/isEqual.js';
 import type {AccountContext} from '../account-context.ts';
@@ -7,9 +7,10 @@ import {ApiError} from '../api/api-errors.ts';
 import {createId} from '../create-id.ts';
 import type {Database} from '../database/database.ts';
 import {saveConflictDraft} from '../drafts/recovery-drafts.ts';
+import {rejectPendingPublish} from '../notes/enqueue-visibility.ts';
 import {readNote, writeNote, type NoteRecord} from '../notes/note-rows.ts';
 import type {OutboxEntry} from '../outbox/outbox-entry.ts';
-import {deleteEntry, findEntry, updateEntry} from '../outbox/outbox-rows.ts';
+import {deleteEntry, updateEntry} from '../outbox/outbox-rows.ts';
 import {applyNoteTombstone, toNoteContent, toServerState} from './apply-server-note.ts';
 import {returnRefusal, toRejection} from './rejection.ts';
 
@@ -62,7 +63,8 @@ function rebaseNote(
   {note, baseContent, serverNote}: {note: NoteRecord; baseContent: NoteContent; serverNote: OwnNote},
 ): void {
   const serverContent = toNoteContent(serverNote);
-  const mergedContent = mergeNoteContent({base: baseContent, local: note.content, remote: serverContent});
+  const versions = {base: baseContent, local: note.content, remote: serverContent};
+  const mergedContent = mergeNoteContent(versions);
   const content = mergedContent ?? serverContent;
   const rebasedNote = {...note, content, serverState: toServerState(serverNote, note.serverState)};
   if (isEqual(content, serverContent)) {
@@ -72,15 +74,9 @@ function rebaseNote(
   }
   if (!mergedContent) {
     saveConflictDraft(database, rebasedNote, note.content);
+  }
+  if (!isSafeToPublish(versions, mergedContent)) {
     rejectPendingPublish(database, note.id);
   }
   writeNote(database, rebasedNote);
-}
-
-/** The user chose to publish the local version, not the server's version that replaced it. */
-function rejectPendingPublish(database: Database, noteId: string): void {
-  const publishEntry = findEntry(database, noteId, 'publish');
-  if (publishEntry) {
-    updateEntry(database, {...publishEntry, rejection: {code: 'revision_conflict'}});
-  }
 }

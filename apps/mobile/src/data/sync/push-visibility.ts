@@ -4,7 +4,7 @@ import {ApiError} from '../api/api-errors.ts';
 import type {HttpClient} from '../api/http-client.ts';
 import type {Database} from '../database/database.ts';
 import {readNote, writeNote} from '../notes/note-rows.ts';
-import type {OutboxEntry} from '../outbox/outbox-entry.ts';
+import {SWITCH_KINDS, type OutboxEntry} from '../outbox/outbox-entry.ts';
 import {deleteEntry, listEntries, updateEntry} from '../outbox/outbox-rows.ts';
 import {ignoreMissingRecord, returnRefusal, toRejection} from './rejection.ts';
 
@@ -47,7 +47,7 @@ function acknowledgeSwitch(database: Database, entry: SwitchEntry, serverNote: O
   deleteEntry(database, entry.id);
   // This device's own switch must not make its next one stale. A larger step includes another device's switch.
   if (serverNote?.visibilityRevision === entry.data.baseVisibilityRevision + 1) {
-    for (const nextSwitch of listEntries(database, entry.recordId, ['publish', 'unpublish'])) {
+    for (const nextSwitch of listEntries(database, entry.recordId, SWITCH_KINDS)) {
       nextSwitch.data.baseVisibilityRevision = serverNote.visibilityRevision;
       updateEntry(database, nextSwitch);
     }

@@ -1,20 +1,28 @@
 import type {PhotoReference} from '@viewing-notes/domain/notes/note-content';
+import groupBy from 'lodash/groupBy.js';
 import pick from 'lodash/pick.js';
 import type {Database} from '../database/database.ts';
 import type {LocalNote, LocalPhoto} from '../local-records.ts';
 import type {OutboxEntry} from '../outbox/outbox-entry.ts';
-import {listEntries} from '../outbox/outbox-rows.ts';
-import {getChosenVisibility, NOTE_ENTRY_KINDS, readNote, type NoteRecord} from './note-rows.ts';
+import {listAllEntries, listEntries} from '../outbox/outbox-rows.ts';
+import {getChosenVisibility, readAllNotes, readNote, type NoteRecord} from './note-rows.ts';
+
+const NOTE_ENTRY_KINDS = ['content', 'publish', 'unpublish', 'upload'] as const;
 
 export function getLocalNote(database: Database, noteId: string): LocalNote | null {
   const note = readNote(database, noteId);
-  if (!note) {
-    return null;
-  }
-  const entries = listEntries(database, noteId, NOTE_ENTRY_KINDS);
-  const visibility = getChosenVisibility(database, note);
+  return note && toLocalNote(note, listEntries(database, noteId, NOTE_ENTRY_KINDS));
+}
+
+export function listLocalNotes(database: Database): LocalNote[] {
+  const entriesByNoteId = groupBy(listAllEntries(database, NOTE_ENTRY_KINDS), 'recordId');
+  return readAllNotes(database).map((note) => toLocalNote(note, entriesByNoteId[note.id] ?? []));
+}
+
+function toLocalNote(note: NoteRecord, entries: OutboxEntry[]): LocalNote {
+  const visibility = getChosenVisibility(note, entries);
   return {
-    id: noteId,
+    id: note.id,
     createdAt: note.createdAt,
     content: note.content,
     photos: note.content.photos.map((photo) => toLocalPhoto(photo, note, entries)),

@@ -57,7 +57,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  header: {flexDirection: 'row', alignItems: 'center', paddingStart: spacing.lg, padding: spacing.sm},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   title: {flex: 1},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg},
 }));

@@ -36,7 +36,14 @@ export function EmptyState({icon, title, message, children}: EmptyStateProps): R
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl},
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 2 * spacing.xxl,
+  },
   iconCircle: {
     marginBottom: spacing.sm,
     padding: spacing.xl,

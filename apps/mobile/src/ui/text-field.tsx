@@ -1,4 +1,4 @@
-import {useState, type ComponentRef, type ReactElement, type ReactNode, type Ref} from 'react';
+import {useState, type ComponentRef, type ReactElement, type Ref} from 'react';
 import {TextInput, View, type StyleProp, type TextInputProps, type ViewStyle} from 'react-native';
 import {Text} from './text.tsx';
 import {createThemedStyles, useColors} from './theme.ts';
@@ -6,8 +6,6 @@ import {MIN_TOUCH_SIZE, radius, spacing, typography} from './tokens.ts';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
-  /** Displayed after the label, such as a badge. */
-  labelAccessory?: ReactNode;
   unit?: string;
   /** Displayed under the input unless there is an error. */
   hint?: string;
@@ -17,18 +15,15 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const {label, labelAccessory, unit, hint, error, style, onFocus, onBlur, ...inputProps} = props;
+  const {label, unit, hint, error, style, onFocus, onBlur, ...inputProps} = props;
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, style]}>
-      <View style={styles.labelRow}>
-        <Text variant="caption" color="textSecondary">
-          {label}
-        </Text>
-        {labelAccessory}
-      </View>
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
       <View style={[styles.box, isFocused && styles.focusedBox, error !== undefined && styles.invalidBox]}>
         <TextInput
           aria-label={label}
@@ -74,7 +69,6 @@ export function FieldMessage({hint, error}: Pick<TextFieldProps, 'hint' | 'error
 
 const useStyles = createThemedStyles((colors) => ({
   field: {gap: spacing.xs},
-  labelRow: {minHeight: 20, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
   box: {
     flexDirection: 'row',
     alignItems: 'center',

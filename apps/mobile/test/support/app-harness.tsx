@@ -3,7 +3,7 @@ import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {signInUser} from '../../../server/test/support/api-client.ts';
 import {
   startServerProcess,
@@ -16,7 +16,17 @@ import {createTestServices, type TestServices} from './test-services.tsx';
 
 /** Waits for the one enabled control with this role and name, and presses it. */
 export async function pressControl(role: string, name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
+  const control = await waitFor(() => {
+    const element = screen.getByRole(role, {name, disabled: false});
+    // A list row ignores touches until it has been laid out.
+    expect(receivesTouches(element)).toBe(true);
+    return element;
+  });
+  await fireEvent.press(control);
+}
+
+export function receivesTouches(element) {
+  return !element || (element.props.pointerEvents !== 'none' && receivesTouches(element.parent));
 }
 
 export function pressButton(name: string | RegExp) {
@@ -86,6 +96,17 @@ export function setUpAppTests(serverOptions?: ServerProcessOptions) {
     return services;
   }
 
+  /** Signs in as a new user who has these notes, and waits for My Notes to show the last. */
+  async function launchWithNotes(contents) {
+    const user = await createUser();
+    for (const content of contents) {
+      await user.createNote(content);
+    }
+    const services = await launchSignedIn(user);
+    await screen.findByText(contents.at(-1).title);
+    return services;
+  }
+
   /** Writes a file as the image picker would, and returns its URI. */
   function writePickedFile(content: Uint8Array | string) {
     const path = join(rootDirectory, randomUUID());
@@ -97,5 +118,5 @@ export function setUpAppTests(serverOptions?: ServerProcessOptions) {
     return server.runSql(statement, parameters);
   }
 
-  return {createDevice, createUser, launchApp, launchSignedIn, restartApp, runSql, writePickedFile};
+  return {createDevice, createUser, launchApp, launchSignedIn, launchWithNotes, restartApp, runSql, writePickedFile};
 }

@@ -1,7 +1,8 @@
+import {fireEvent, isHiddenFromAccessibility, screen} from '@testing-library/react-native';
 import type {TestInstance} from 'test-renderer';
 
 const FRAME_INTERVAL_MS = 16;
-export const SCREEN_SIZE = {width: 390, height: 844};
+const SCREEN_SIZE = {width: 390, height: 844};
 export const ROW_HEIGHT = 150;
 
 /**
@@ -23,4 +24,13 @@ export function simulateLayout(container: TestInstance) {
     }
   }, FRAME_INTERVAL_MS);
   return () => clearInterval(timer);
+}
+
+/** Scrolls the visible list that has pull to refresh. */
+export async function scrollList(offset: number) {
+  const [list] = screen.container.queryAll((view) => view.props.refreshControl && !isHiddenFromAccessibility(view));
+  const contentSize = {width: SCREEN_SIZE.width, height: offset + SCREEN_SIZE.height};
+  await fireEvent.scroll(list, {
+    nativeEvent: {contentOffset: {x: 0, y: offset}, contentSize, layoutMeasurement: SCREEN_SIZE},
+  });
 }

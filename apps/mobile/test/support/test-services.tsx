@@ -8,7 +8,7 @@ export function createTestServices({apiBaseUrl, directory, subject}) {
   return {
     ...createNodeServices({apiBaseUrl, directory}),
     components: {
-      CachedImage: (props) => <View testID="image" {...props} />,
+      CachedImage: jest.fn((props) => <View testID="image" {...props} />),
       DatePicker: (props) => <View testID="date-picker" {...props} />,
       SignInButton: ({label, onPress}) => <Pressable role="button" aria-label={label} onPress={onPress} />,
     },

@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm},
   title: {flex: 1},
   priceRow: {flexWrap: 'wrap', justifyContent: 'space-between'},
-  footer: {padding: spacing.xs, paddingStart: spacing.md},
+  footer: {padding: spacing.xs, paddingLeft: spacing.md},
 });

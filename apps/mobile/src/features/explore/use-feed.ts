@@ -17,7 +17,7 @@ import {CURSOR_PAGINATION} from '../community/cursor-pagination.ts';
 import {cachePublicNotes} from '../community/public-note-cache.ts';
 import {mergeNewestPage} from './merge-newest-page.ts';
 
-const POLL_INTERVAL_MS = 3000;
+export const POLL_INTERVAL_MS = 3000;
 const STALE_TIME_MS = 30_000;
 
 export type FeedFilters = Partial<Omit<FeedQuery, 'cursor' | 'limit'>>;

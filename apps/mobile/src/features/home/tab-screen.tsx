@@ -12,8 +12,8 @@ const FLOATING_ACTION_CLEARANCE = 88;
 
 /** The padding of a tab's scrolling content, which keeps its end clear of the floating button. */
 export const tabContentStyle = {
-  flexGrow: 1,
-  paddingHorizontal: spacing.lg,
+  paddingLeft: spacing.lg,
+  paddingRight: spacing.lg,
   paddingBottom: FLOATING_ACTION_CLEARANCE,
 };
 
@@ -54,7 +54,13 @@ export function TabScreen({title, actions, toolbar, floatingAction, children}: T
 const styles = StyleSheet.create({
   screen: {flex: 1},
   header: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
-  titleRow: {minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
+  titleRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+  },
   title: {flexGrow: 1},
   floatingAction: {position: 'absolute', end: spacing.lg, bottom: spacing.lg, maxWidth: '90%'},
 });

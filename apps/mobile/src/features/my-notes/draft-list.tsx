@@ -74,7 +74,7 @@ function DraftRow({draft: {noteId, values, origin}}: {draft: Draft}): ReactEleme
 
 const styles = StyleSheet.create({
   list: {gap: spacing.sm, paddingBottom: spacing.md},
-  card: {flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm, paddingEnd: spacing.xs},
+  card: {flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm, paddingRight: spacing.xs},
   openButton: {flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   texts: {flex: 1},
 });

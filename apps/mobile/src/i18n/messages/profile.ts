@@ -10,7 +10,6 @@ export const profile = defineMessages({
       edit: 'Edit display name',
       hint: "Shown on your public notes and comments. It needn't be your real name.",
       confirm: 'Use this name',
-      refused: "The name wasn't changed. {{reason}}",
     },
     signedInWith: {apple: 'Signed in with Apple', google: 'Signed in with Google'},
     publish: {
@@ -65,7 +64,6 @@ export const profile = defineMessages({
       edit: '編輯暱稱',
       hint: '會顯示在你的公開筆記和留言上，不必使用本名。',
       confirm: '使用這個暱稱',
-      refused: '暱稱沒有變更：{{reason}}',
     },
     signedInWith: {apple: '以 Apple 帳號登入', google: '以 Google 帳戶登入'},
     publish: {

@@ -1,0 +1,135 @@
+import {randomUUID} from 'node:crypto';
+import {screen, waitFor, within} from '@testing-library/react-native';
+import sortBy from 'lodash/sortBy.js';
+import times from 'lodash/times.js';
+import {StyleSheet} from 'react-native';
+import {pressButton, pressControl, setUpAppTests, typeText} from '../support/app-harness.tsx';
+import {ROW_HEIGHT, scrollList} from '../support/simulate-layout.ts';
+
+const {launchWithNotes} = setUpAppTests();
+
+const NOTES = [
+  {
+    title: 'Home A',
+    dealType: 'rent',
+    price: 18_000,
+    areaPing: 18,
+    city: '臺北市',
+    scoreLayout: 5,
+    viewedOn: '2026-11-01',
+  },
+  {
+    title: 'Home B',
+    dealType: 'rent',
+    price: 12_000,
+    areaPing: 6,
+    city: '新北市',
+    scoreLayout: 1,
+    viewedOn: '2026-12-01',
+  },
+  {
+    title: 'Home C',
+    dealType: 'buy',
+    scoreLayout: 3,
+    notes: '100% 採光',
+    privateDetails: {decisionStatus: 'shortlisted'},
+  },
+];
+
+/** The list positions its rows absolutely, so their order in the tree is not their order on the screen. */
+function getRowTop(element) {
+  const {position, top} = StyleSheet.flatten(element.props.style) ?? {};
+  return position === 'absolute' ? top : getRowTop(element.parent);
+}
+
+async function expectTitles(expectedTitles) {
+  await waitFor(() => {
+    const titles = sortBy(screen.queryAllByText(/^Home /), getRowTop).map((element) => element.props.children);
+    expect(titles).toEqual(expectedTitles);
+  });
+}
+
+test('a card shows the deal type, price, area, score and lock', async () => {
+  await launchWithNotes([NOTES[0]]);
+
+  const card = screen.getByRole('button', {name: /Home A/});
+
+  expect(card).toHaveTextContent(/Rent.*NT\$18,000\/mo.*4\.0.*18\.0 ping/);
+  expect(within(card).getByLabelText('Private')).toBeOnTheScreen();
+});
+
+test('a card shows its red flags', async () => {
+  await launchWithNotes([{title: 'Home A', privateDetails: {checklistAnswers: {water_leaks: 'problem'}}}]);
+
+  expect(screen.getByLabelText('Red flags: Leaks')).toBeOnTheScreen();
+});
+
+test('a card loads only the thumbnail of its cover', async () => {
+  const photos = [{id: randomUUID()}, {id: randomUUID()}];
+  await launchWithNotes([{title: 'Home A', photos}]);
+
+  expect(screen.getByTestId('image').props.source.uri).toContain(`${photos[0].id}?size=thumbnail`);
+});
+
+test.each([
+  ['Newest', ['Home C', 'Home B', 'Home A']],
+  ['Lowest price', ['Home B', 'Home A', 'Home C']],
+  ['Highest score', ['Home A', 'Home C', 'Home B']],
+  ['Lowest price per ping', ['Home A', 'Home B', 'Home C']],
+  ['Viewing date', ['Home B', 'Home A', 'Home C']],
+])('sorts by %s', async (sortLabel, expectedTitles) => {
+  await launchWithNotes(NOTES);
+
+  await pressButton('Sort: Newest');
+  await pressControl('radio', sortLabel);
+
+  await expectTitles(expectedTitles);
+});
+
+test('filters by deal type', async () => {
+  await launchWithNotes(NOTES);
+
+  await pressButton('Rent');
+
+  await expectTitles(['Home B', 'Home A']);
+});
+
+test.each([
+  ['City', 'New Taipei City', 'Home B'],
+  ['Status', 'Shortlisted', 'Home C'],
+])('filters by %s', async (filterLabel, optionLabel, expectedTitle) => {
+  await launchWithNotes(NOTES);
+
+  await pressButton(filterLabel);
+  await pressControl('radio', optionLabel);
+
+  await expectTitles([expectedTitle]);
+});
+
+test('searches offline', async () => {
+  const services = await launchWithNotes(NOTES);
+  services.network.setOnline(false);
+
+  await typeText('Search titles, addresses, notes', '１００％');
+
+  await expectTitles(['Home C']);
+});
+
+test('offers to clear a search without matches', async () => {
+  await launchWithNotes(NOTES);
+  await typeText('Search titles, addresses, notes', 'penthouse');
+
+  await pressButton('Clear filters');
+
+  await expectTitles(['Home C', 'Home B', 'Home A']);
+});
+
+test('scrolls past the first page', async () => {
+  await launchWithNotes(times(45, (index) => ({title: `Home ${index}`})));
+
+  await scrollList(36 * ROW_HEIGHT);
+  await screen.findByText('Home 4');
+  await scrollList(41 * ROW_HEIGHT);
+
+  expect(await screen.findByText('Home 0')).toBeOnTheScreen();
+});

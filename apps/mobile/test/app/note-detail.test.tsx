@@ -1,0 +1,236 @@
+import {randomUUID} from 'node:crypto';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {buildFacilityDataset} from '@viewing-notes/domain/facilities/facility-dataset';
+import {Platform} from 'react-native';
+import {navigateBack, pressButton, pressControl, setUpAppTests, typeText} from '../support/app-harness.tsx';
+
+const {createUser, launchSignedIn, launchWithNotes, restartApp, runSql} = setUpAppTests();
+
+const SALE = {
+  title: 'Park view',
+  dealType: 'buy',
+  price: 29_800_000,
+  areaPing: 35.2,
+  parkingPrice: 2_500_000,
+  parkingAreaPing: 8,
+  interiorAreaPing: 18.5,
+  city: '臺北市',
+  district: '大安區',
+  address: '信義路三段147號',
+};
+
+async function openOwnNote(content) {
+  const services = await launchWithNotes([{title: 'Park view', ...content}]);
+  await pressButton(/Park view/);
+  return services;
+}
+
+test('a note with only a title and scores has no optional section', async () => {
+  await openOwnNote({});
+
+  expect(screen.getByLabelText('Overall score: 3.7')).toBeOnTheScreen();
+  expect(screen.getAllByRole('heading')).toHaveLength(1);
+});
+
+test('shows the true cost of a sale', async () => {
+  await openOwnNote(SALE);
+
+  expect(screen.getByLabelText('Per ping without parking: NT$1,004K/ping')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Common-area ratio: 32.0%')).toBeOnTheScreen();
+});
+
+test("recalculates the mortgage from the user's terms", async () => {
+  await openOwnNote({dealType: 'buy', price: 12_500_000});
+
+  await pressButton('Change the assumptions');
+  await typeText('Grace period', '5');
+  await fireEvent.press(screen.getByText('Save'));
+
+  expect(await screen.findByLabelText('Monthly mortgage: NT$44,862/mo')).toBeOnTheScreen();
+});
+
+test("opens the address in the platform's map app", async () => {
+  const services = await openOwnNote(SALE);
+
+  await pressButton('Open in Maps');
+
+  const baseUrl = Platform.select({ios: 'https://maps.apple.com/', android: 'geo:0,0'});
+  expect(services.links.openUrl).toHaveBeenCalledWith(
+    `${baseUrl}?q=${encodeURIComponent('臺北市大安區信義路三段147號')}`,
+  );
+});
+
+test('calls the contact', async () => {
+  const services = await openOwnNote({privateDetails: {contactDetails: '房東 0912-345-678'}});
+
+  await pressButton('Call 0912345678');
+
+  expect(services.links.openUrl).toHaveBeenCalledWith('tel:0912345678');
+});
+
+test('lists the answered checklist items with the red flags', async () => {
+  await openOwnNote({privateDetails: {checklistAnswers: {water_leaks: 'problem', daylight: 'ok'}}});
+
+  expect(screen.getByText('2/22')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Red flags: Leaks')).toBeOnTheScreen();
+});
+
+test('shares a note without its house number or private details', async () => {
+  const services = await openOwnNote({...SALE, privateDetails: {offerPrice: 26_000_000, privateRemarks: 'In a hurry'}});
+
+  await pressButton('Share');
+
+  const [sharedText] = services.sharing.shareText.mock.lastCall;
+  expect(sharedText).toContain('Address: 臺北市大安區信義路三段\n');
+  expect(sharedText).not.toMatch(/147|26M|hurry/);
+});
+
+test('opens a photo full screen', async () => {
+  await openOwnNote({photos: [{id: randomUUID()}]});
+
+  await pressButton('Photo 1 of 1');
+
+  expect(await screen.findByTestId('image')).toHaveProp('contentFit', 'contain');
+});
+
+test('shows a changed status in My Notes', async () => {
+  await openOwnNote({});
+
+  await pressButton('Status');
+  await pressControl('radio', 'Negotiating');
+  await navigateBack();
+
+  expect(await screen.findByRole('button', {name: /Park view/})).toHaveTextContent(/Negotiating/);
+});
+
+test('deletes a note after a confirmation', async () => {
+  await openOwnNote({});
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
+});
+
+describe('visibility', () => {
+  test('publishes under the display name that the owner confirms', async () => {
+    const [owner, reader] = [await createUser(), await createUser()];
+    const note = await owner.createNote({title: 'Park view'});
+    await launchSignedIn(owner);
+    await pressButton(/Park view/);
+
+    await pressButton('Visibility: Private');
+    await typeText('Display name', 'First-time buyer');
+    await pressButton('Make public');
+
+    await waitFor(async () => expect((await reader.getNote(note.id)).owner.displayName).toBe('First-time buyer'));
+  });
+
+  test('says that a note is still public until the server has made it private', async () => {
+    const owner = await createUser();
+    await owner.createPublicNote({title: 'Park view'});
+    const services = await launchSignedIn(owner);
+    await pressButton(/Park view/);
+    services.network.setOnline(false);
+
+    await pressButton('Visibility: Public');
+    expect(screen.getByText('Still public until you are back online')).toBeOnTheScreen();
+    services.network.setOnline(true);
+
+    await waitFor(() => expect(screen.queryByText('Still public until you are back online')).toBeNull());
+  });
+
+  test('tells the owner that a moderator has hidden the note', async () => {
+    const owner = await createUser();
+    const note = await owner.createPublicNote({title: 'Park view'});
+    await runSql('UPDATE notes SET hidden = true WHERE id = $1', [note.id]);
+    await launchSignedIn(owner);
+
+    await pressButton(/Park view/);
+
+    expect(screen.getByText('Hidden by a moderator')).toBeOnTheScreen();
+  });
+});
+
+describe('nearby facilities', () => {
+  const school = {name: '測試國小', type: 'school', latitude: 25.034, longitude: 121.5436};
+
+  async function openNoteAt(latitude) {
+    const services = await launchWithNotes([{title: 'Park view', location: {latitude, longitude: 121.5436}}]);
+    services.facilities.loadDataset.mockReturnValue(buildFacilityDataset([school]));
+    services.network.setOnline(false);
+    await pressButton(/Park view/);
+  }
+
+  test('are listed offline, with their distance and sources', async () => {
+    await openNoteAt(25.033);
+
+    expect(screen.getByRole('listitem')).toHaveTextContent('測試國小110 m');
+    expect(screen.getByText(/© OpenStreetMap contributors/)).toBeOnTheScreen();
+  });
+
+  test('are hidden when there is none within 500 m', async () => {
+    await openNoteAt(25.02);
+
+    expect(screen.queryByText('Nearby facilities')).toBeNull();
+  });
+});
+
+describe('price reference', () => {
+  const transaction = {
+    id: 'T1',
+    transactedOn: '2026-10-01',
+    address: '信義路三段',
+    price: 31_800_000,
+    areaPing: 30,
+    pricePerPing: 1_060_000,
+    isParkingDeducted: false,
+    floor: 5,
+    totalFloors: 12,
+    buildingAgeYears: 18,
+    buildingType: 'high_rise',
+    rentalType: null,
+  };
+  const reference = {
+    transactionCount: 5,
+    medianPricePerPing: 1_060_000,
+    lowerQuartilePricePerPing: 950_000,
+    upperQuartilePricePerPing: 1_150_000,
+    earliestTransactedOn: '2026-01-01',
+    latestTransactedOn: '2026-10-01',
+    transactions: [transaction],
+  };
+
+  async function openNoteWithReference() {
+    const services = await launchWithNotes([SALE]);
+    services.network.setInterceptor(({path}, forwardRequest) =>
+      path.startsWith('/v1/prices/') ? Response.json(reference) : forwardRequest(),
+    );
+    await pressButton(/Park view/);
+    await screen.findByText('Median NT$1,060K/ping');
+    return services;
+  }
+
+  test('compares the asking price without parking', async () => {
+    await openNoteWithReference();
+
+    expect(screen.getByLabelText('Against market median: -5.3%')).toBeOnTheScreen();
+  });
+
+  test('lists the transactions on a tap', async () => {
+    await openNoteWithReference();
+
+    await pressButton('5 comparable transactions');
+
+    expect(screen.getByRole('listitem')).toHaveTextContent(/2026\/10\/1 · NT\$31\.8M/);
+  });
+
+  test('stays available offline after a restart', async () => {
+    const services = await openNoteWithReference();
+    services.network.setOnline(false);
+
+    await restartApp(services);
+    await pressButton(/Park view/);
+
+    expect(screen.getByText('Median NT$1,060K/ping')).toBeOnTheScreen();
+  });
+});

@@ -53,7 +53,7 @@ export function runWithMaintenanceClient<Result>(
   return runWithClient(replaceDatabaseName(databaseUrl, 'postgres'), runQueries);
 }
 
-async function runWithClient<Result>(
+export async function runWithClient<Result>(
   databaseUrl: string,
   runQueries: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {

@@ -1,10 +1,8 @@
-import {type Compilable, type Expression, sql} from 'kysely';
+import {type Compilable, type CompiledQuery, type Expression, sql} from 'kysely';
 import type {Database} from './connection.ts';
 
 /** Returns an expression whose value `readValue` supplies at each execution. */
 export type BindParameter<Input> = <Value>(readValue: (input: Input) => Value) => Expression<Value>;
-
-export type QueryTemplate<Input, Row> = (input: Input) => Promise<Row[]>;
 
 class BoundParameter<Input> {
   readonly readValue: (input: Input) => unknown;
@@ -14,13 +12,16 @@ class BoundParameter<Input> {
   }
 }
 
-/** Compiles a query once. For a wide query, building and compiling it costs about as much CPU as running it. */
-export function compileQueryTemplate<Input, Row>(
-  database: Database,
-  buildQuery: (bindParameter: BindParameter<Input>) => Compilable<Row>,
-): QueryTemplate<Input, Row> {
-  const compiledQuery = buildQuery((readValue) => sql`${new BoundParameter(readValue)}`).compile();
-  return async (input) => {
+/**
+ * Returns a function that runs the query with the values of `input`. The SQL is compiled at the first call only:
+ * for a query with many columns, building it costs more CPU than running it.
+ */
+export function createQueryTemplate<Input, Row>(
+  buildQuery: (database: Database, bindParameter: BindParameter<Input>) => Compilable<Row>,
+): (database: Database, input: Input) => Promise<Row[]> {
+  let compiledQuery: CompiledQuery<Row> | undefined;
+  return async (database, input) => {
+    compiledQuery ??= buildQuery(database, (readValue) => sql`${new BoundParameter(readValue)}`).compile();
     const parameters = compiledQuery.parameters.map((parameter) =>
       parameter instanceof BoundParameter ? parameter.readValue(input) : parameter,
     );

@@ -9,7 +9,7 @@ import {describeError, useTestServer} from '../support/use-test-server.ts';
 import {POLLING_OPTIONS} from '../support/wait-until.ts';
 
 const JPEG_PHOTO = await createRotatedPhoto();
-// JPEG_PHOTO converted with pillow-heif. As on an iPhone, the rotation is in an `irot` box.
+// JPEG_PHOTO converted with heif-enc, with the rotation added as the `irot` property that HEIF requires.
 const HEIC_PHOTO = readFileSync(new URL('../fixtures/rotated-photo.heic', import.meta.url));
 const PHOTO_ID = randomUUID();
 

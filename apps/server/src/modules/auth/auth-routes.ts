@@ -6,19 +6,18 @@ import {HttpError} from '../../http/http-error.ts';
 import {SESSION_SECURITY} from '../../http/openapi.ts';
 import {RATE_LIMITS} from '../../http/rate-limits.ts';
 import {NO_CONTENT_RESPONSE} from '../../http/schema-compilers.ts';
-import {createSessionAuthenticator, deleteSession} from './sessions.ts';
+import {authenticateSession, deleteSession} from './sessions.ts';
 import {signIn} from './sign-in.ts';
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
 /** Makes every route of the plugin scope `app` require a session, and sets `request.userId`. */
 export function requireSession(app: App, {database}: Services): void {
-  const authenticateSession = createSessionAuthenticator(database);
   // preParsing precedes reading the body, and follows the onRequest hooks that an entry point adds later.
   app.addHook('preParsing', async (request, reply) => {
     // A phone's HTTP cache would keep a response after a sign-out or a switch to private.
     reply.header('cache-control', 'private, no-store');
-    request.userId = await authenticateSession(getSessionToken(request));
+    request.userId = await authenticateSession(database, getSessionToken(request));
   });
   app.addHook('onRoute', (route) => {
     route.schema = {...route.schema, security: SESSION_SECURITY};

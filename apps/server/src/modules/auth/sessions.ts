@@ -1,7 +1,7 @@
 import {hash, randomBytes} from 'node:crypto';
 import {type Expression, sql} from 'kysely';
 import type {Database, DatabaseTransaction} from '../../database/connection.ts';
-import {type BindParameter, compileQueryTemplate} from '../../database/query-template.ts';
+import {type BindParameter, createQueryTemplate} from '../../database/query-template.ts';
 import {HttpError} from '../../http/http-error.ts';
 import type {JobDefinition} from '../../jobs/job-queue.ts';
 import {createAccountDeletedError} from '../users/user-transaction.ts';
@@ -26,41 +26,36 @@ export async function deleteSession(database: Database, sessionToken: string): P
   await database.deleteFrom('sessions').where('tokenHash', '=', hashToken(sessionToken)).execute();
 }
 
-/** The returned function resolves with the user ID of `sessionToken`, and renews the session. */
-export function createSessionAuthenticator(database: Database): (sessionToken: string) => Promise<string> {
-  const findSessions = compileQueryTemplate(database, (bindParameter: BindParameter<Buffer>) =>
-    database
-      .selectFrom('sessions')
-      .select((builder) => [
-        'userId',
-        builder('lastUsedAt', '<', subtractDaysFromNow(IDLE_LIFETIME_DAYS)).as('isExpired'),
-        builder('lastUsedAt', '<', subtractDaysFromNow(RENEWAL_INTERVAL_DAYS)).as('isRenewalDue'),
-      ])
-      .where(
-        'tokenHash',
-        '=',
-        bindParameter((tokenHash) => tokenHash),
-      ),
-  );
+const findSessions = createQueryTemplate((database, bindParameter: BindParameter<Buffer>) => {
+  const tokenHash = bindParameter((input) => input);
+  return database
+    .selectFrom('sessions')
+    .select((builder) => [
+      'userId',
+      builder('lastUsedAt', '<', subtractDaysFromNow(IDLE_LIFETIME_DAYS)).as('isExpired'),
+      builder('lastUsedAt', '<', subtractDaysFromNow(RENEWAL_INTERVAL_DAYS)).as('isRenewalDue'),
+    ])
+    .where('tokenHash', '=', tokenHash);
+});
 
-  return async (sessionToken) => {
-    const tokenHash = hashToken(sessionToken);
-    const [session] = await findSessions(tokenHash);
-    if (session?.userId === null) {
-      throw createAccountDeletedError();
-    }
-    if (!session || session.isExpired) {
-      throw new HttpError('unauthenticated', 'sessionToken is unknown or expired');
-    }
-    if (session.isRenewalDue) {
-      await database
-        .updateTable('sessions')
-        .set({lastUsedAt: sql`now()`})
-        .where('tokenHash', '=', tokenHash)
-        .execute();
-    }
-    return session.userId;
-  };
+/** Resolves with the user ID of `sessionToken`, and renews the session. */
+export async function authenticateSession(database: Database, sessionToken: string): Promise<string> {
+  const tokenHash = hashToken(sessionToken);
+  const [session] = await findSessions(database, tokenHash);
+  if (session?.userId === null) {
+    throw createAccountDeletedError();
+  }
+  if (!session || session.isExpired) {
+    throw new HttpError('unauthenticated', 'sessionToken is unknown or expired');
+  }
+  if (session.isRenewalDue) {
+    await database
+      .updateTable('sessions')
+      .set({lastUsedAt: sql`now()`})
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return session.userId;
 }
 
 export const DELETE_EXPIRED_SESSIONS_JOB: JobDefinition = {

@@ -6,7 +6,7 @@ import type {DealType} from '@viewing-notes/domain/notes/note-enums';
 import {type Compilable, type Expression, sql, type SqlBool} from 'kysely';
 import memoize from 'lodash/memoize.js';
 import type {Database} from '../../database/connection.ts';
-import {type BindParameter, compileQueryTemplate, type QueryTemplate} from '../../database/query-template.ts';
+import {type BindParameter, createQueryTemplate} from '../../database/query-template.ts';
 import type {Keyset} from '../../http/pagination.ts';
 import {isNoteListedFor} from '../notes/note-access.ts';
 import {buildPublicNoteJson} from '../notes/public-notes.ts';
@@ -37,16 +37,17 @@ interface FeedRow {
 
 const SORT_COLUMNS = {latest: 'notes.publishedAt', popular: 'notes.popularity'} as const;
 
-/** The returned function reads up to `limit + 1` notes with one statement, which is compiled once for each shape. */
-export function createFeedQuery(database: Database): QueryTemplate<FeedSelection, FeedRow> {
-  const getTemplate = memoize(
-    (shape: QueryShape) =>
-      compileQueryTemplate<FeedSelection, FeedRow>(database, (bindParameter) =>
-        buildFeedQuery(database, shape, bindParameter),
-      ),
-    (shape) => Object.values(shape).join(),
-  );
-  return (selection) => getTemplate(getQueryShape(selection))(selection);
+const getTemplate = memoize(
+  (shape: QueryShape) =>
+    createQueryTemplate<FeedSelection, FeedRow>((database, bindParameter) =>
+      buildFeedQuery(database, shape, bindParameter),
+    ),
+  (shape) => Object.values(shape).join(),
+);
+
+/** Reads up to `limit + 1` notes with one statement, which is compiled once for each shape. */
+export function queryFeed(database: Database, selection: FeedSelection): Promise<FeedRow[]> {
+  return getTemplate(getQueryShape(selection))(database, selection);
 }
 
 function getQueryShape(selection: FeedSelection): QueryShape {

@@ -1,32 +1,34 @@
 import {feedPageSchema, type FeedQuery, feedQuerySchema, type FeedSort} from '@viewing-notes/domain/api/feed';
 import type {PublicNote} from '@viewing-notes/domain/api/notes';
+import type {Page} from '@viewing-notes/domain/api/pagination';
 import {searchDistricts} from '@viewing-notes/domain/geography/district-search';
+import type {Database} from '../../database/connection.ts';
 import type {Services} from '../../dependencies.ts';
 import type {App} from '../../http/app-type.ts';
 import {buildPage, parseCursor} from '../../http/pagination.ts';
 import {toComplexKey} from '../notes/note-columns.ts';
-import {createFeedQuery, type FeedSelection} from './feed-query.ts';
+import {type FeedSelection, queryFeed} from './feed-query.ts';
 
 export function registerFeedRoutes(app: App, {database}: Services): void {
-  const queryFeed = createFeedQuery(database);
-
   app.get(
     '/v1/feed',
     {schema: {summary: 'List public notes', querystring: feedQuerySchema, response: {200: feedPageSchema}}},
-    async ({userId, query}) => {
-      const rows = await queryFeed({
-        viewerId: userId,
-        sort: query.sort,
-        limit: query.limit,
-        ...resolveArea(query),
-        dealType: query.dealType || null,
-        complexKey: toComplexKey(query.complexName),
-        after: parseCursor(query.cursor),
-      });
-      const pageRows = rows.map(({note}) => ({item: note, id: note.id, sortKey: getSortKey(note, query.sort)}));
-      return buildPage(pageRows, query.limit);
-    },
+    ({userId, query}) => getFeedPage(database, userId, query),
   );
+}
+
+export async function getFeedPage(database: Database, viewerId: string, query: FeedQuery): Promise<Page<PublicNote>> {
+  const rows = await queryFeed(database, {
+    viewerId,
+    sort: query.sort,
+    limit: query.limit,
+    ...resolveArea(query),
+    dealType: query.dealType || null,
+    complexKey: toComplexKey(query.complexName),
+    after: parseCursor(query.cursor),
+  });
+  const pageRows = rows.map(({note}) => ({item: note, id: note.id, sortKey: getSortKey(note, query.sort)}));
+  return buildPage(pageRows, query.limit);
 }
 
 function resolveArea({city, district}: FeedQuery): Pick<FeedSelection, 'city' | 'districts'> {

@@ -9,7 +9,6 @@ import {
 import type {Services} from '../../dependencies.ts';
 import type {App} from '../../http/app-type.ts';
 import {NO_CONTENT_RESPONSE} from '../../http/schema-compilers.ts';
-import {requireReadAccess} from './note-access.ts';
 import {deleteNote, setVisibility, writeNote} from './note-writes.ts';
 import {getOwnNote} from './own-notes.ts';
 import {getPublicNote} from './public-notes.ts';
@@ -23,8 +22,8 @@ export function registerNoteRoutes(app: App, services: Services): void {
     '/v1/notes/:noteId',
     {schema: {summary: 'Get a note', params: noteParamsSchema, response: {200: noteResponseSchema}}},
     async ({userId, params: {noteId}}) => {
-      const {ownerId} = await requireReadAccess(database, {userId, noteId});
-      return ownerId === userId ? getOwnNote(database, {userId, noteId}) : getPublicNote(database, {userId, noteId});
+      const note = await getPublicNote(database, {userId, noteId});
+      return note.ownerId === userId ? getOwnNote(database, {userId, noteId}) : note;
     },
   );
 

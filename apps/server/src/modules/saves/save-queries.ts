@@ -2,17 +2,22 @@ import type {Page, PageQuery} from '@viewing-notes/domain/api/pagination';
 import type {Save} from '@viewing-notes/domain/api/saves';
 import {type SelectQueryBuilder, sql} from 'kysely';
 import type {Database} from '../../database/connection.ts';
+import {type BindParameter, createQueryTemplate} from '../../database/query-template.ts';
 import type {Tables} from '../../database/tables.ts';
 import {buildPage, parseCursor} from '../../http/pagination.ts';
-import {isNoteReadableBy} from '../notes/note-access.ts';
+import {isNoteReadableBy, type ViewerId} from '../notes/note-access.ts';
 import {buildPublicNoteJson} from '../notes/public-notes.ts';
 
 type SaveRow = Omit<Save, 'createdAt'> & {createdAt: Date};
 
+const findSaves = createQueryTemplate((database, bindParameter: BindParameter<{userId: string; noteIds: string[]}>) => {
+  const userId = bindParameter((input) => input.userId);
+  const noteIds = bindParameter((input) => input.noteIds);
+  return selectSaves(database, userId).where('saves.noteId', '=', sql<string>`any(${noteIds})`);
+});
+
 export async function listSavesByNoteId(database: Database, userId: string, noteIds: string[]): Promise<Save[]> {
-  const rows = await selectSaves(database, userId)
-    .where('saves.noteId', '=', sql<string>`any(${noteIds})`)
-    .execute();
+  const rows = await findSaves(database, {userId, noteIds});
   return rows.map(toSave);
 }
 
@@ -30,7 +35,7 @@ export async function getSavePage(database: Database, userId: string, {cursor, l
   return buildPage(pageRows, limit);
 }
 
-function selectSaves(database: Database, userId: string): SelectQueryBuilder<Tables, 'saves', SaveRow> {
+function selectSaves(database: Database, userId: ViewerId): SelectQueryBuilder<Tables, 'saves', SaveRow> {
   return database
     .selectFrom('saves')
     .select(['saves.noteId', 'saves.memo', 'saves.revision', 'saves.createdAt'])

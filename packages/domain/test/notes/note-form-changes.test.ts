@@ -29,7 +29,7 @@ describe('addPriceUnit', () => {
       expect(parsePrice(addPriceUnit(text, typedDealType), otherDealType)).toEqual(typedPrice);
     });
 
-    fc.assert(property, {seed: 1, numRuns: 1000});
+    return fc.assert(property, {seed: 1, numRuns: 1000});
   });
 });
 

@@ -83,7 +83,7 @@ describe('parseNoteForm', () => {
       expect(Object.keys(fieldErrors).filter((errorPath) => errorPath !== path)).toEqual([]);
     });
 
-    fc.assert(property, {seed: 1, numRuns: 300});
+    return fc.assert(property, {seed: 1, numRuns: 300});
   });
 });
 
@@ -94,11 +94,12 @@ describe('toNoteFormValues', () => {
     );
   }
 
-  const text = fc.option(fc.string({unit: 'grapheme', maxLength: 10}));
+  const character = fc.constantFrom(...'房台臺a1１ ,\n🏠');
+  const text = fc.option(fc.string({unit: character, maxLength: 10}));
   const score = fc.integer(NOTE_RANGES.score);
   const regions = CITIES.flatMap((city) => city.districts.map(({name}) => ({city: city.name, district: name})));
   const contentInput = fc.record({
-    title: fc.string({unit: 'grapheme', minLength: 1, maxLength: 10}),
+    title: fc.string({unit: character, minLength: 1, maxLength: 10}),
     dealType: fc.constantFrom(...DEAL_TYPES),
     price: generateNumber(NOTE_RANGES.price),
     areaPing: generateNumber(NOTE_RANGES.areaPing, 10),
@@ -140,7 +141,7 @@ describe('toNoteFormValues', () => {
       expect(parseNoteForm(toNoteFormValues(content))).toEqual({success: true, content});
     });
 
-    fc.assert(property, {seed: 1, numRuns: 300});
+    return fc.assert(property, {seed: 1, numRuns: 300});
   });
 
   test('writes a sale price in 萬 and a basement as B1', () => {

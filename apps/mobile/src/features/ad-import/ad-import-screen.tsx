@@ -1,5 +1,5 @@
 import type {NoteFormValues} from '@viewing-notes/domain/notes/note-form-values';
-import {useLayoutEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createId} from '../../data/create-id.ts';
 import {usePlatform} from '../../platform/platform-context.ts';
@@ -14,7 +14,7 @@ import {useAdReader} from './use-ad-reader.ts';
 
 /** Leaves through `popTo`, which returns to the editor that opened it, or else replaces it with a new editor. */
 export function AdImportScreen({navigation, route}: ScreenProps<'AdImport'>): ReactElement {
-  const {t} = useTranslation(['adImport', 'common']);
+  const {t} = useTranslation('adImport');
   const {toasts} = usePlatform();
   const account = useAccount();
   const {checkRemainingCount, storePhoto} = usePhotoStorage();
@@ -32,18 +32,20 @@ export function AdImportScreen({navigation, route}: ScreenProps<'AdImport'>): Re
   async function confirmImport(changes: Partial<NoteFormValues>, imageUri: string | null): Promise<void> {
     const canAttachImage = imageUri !== null && checkRemainingCount(values.photos.length) > 0;
     const photo = canAttachImage ? await storePhoto(imageUri, {isAdImage: true}) : null;
-    navigation.popTo('NoteEditor', {noteId, importedAd: {changes, photo}});
+    // The user can go back while the image is being copied.
+    if (navigation.isFocused()) {
+      navigation.popTo('NoteEditor', {noteId, importedAd: {changes, photo}});
+    }
   }
 
   const {step, importImage, reviewPastedListing, cancelReading} = useAdReader(reportUnreadableImage);
-  useLayoutEffect(() => navigation.setOptions({title: t('common:importFromAd')}), [navigation, t]);
 
   switch (step.name) {
     case 'source':
       return (
         <SourceStep
           refusalMessage={step.refusalMessage}
-          onPickImage={importImage}
+          onPickImage={(source) => void importImage(source)}
           onPasteListing={reviewPastedListing}
           onSkip={skipImport}
         />

@@ -4,7 +4,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Images from 'lucide-react-native/icons/images';
 import ScanText from 'lucide-react-native/icons/scan-text';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ImageSource} from '../../platform/device-services.ts';
@@ -12,6 +11,7 @@ import {useIsOnline} from '../../platform/platform-context.ts';
 import {Banner} from '../../ui/banner.tsx';
 import {Button} from '../../ui/button.tsx';
 import {EmptyState} from '../../ui/empty-state.tsx';
+import {OfflineBanner} from '../../ui/offline-banner.tsx';
 import {ScrollScreen} from '../../ui/scroll-screen.tsx';
 import {useLocalQuery} from '../account/account-context.ts';
 import {AdTextSheet} from './ad-text-sheet.tsx';
@@ -31,7 +31,7 @@ export function SourceStep({refusalMessage, onPickImage, onPasteListing, onSkip}
   const offlineProps = isOnline ? {} : {isDisabled: true, accessibilityHint: t('common:offline')};
   return (
     <ScrollScreen>
-      {!isOnline && <Banner icon={WifiOff} message={t('common:offline')} />}
+      {!isOnline && <OfflineBanner />}
       {refusalMessage !== null && <Banner icon={CircleAlert} tone="danger" message={refusalMessage} />}
       <EmptyState icon={ScanText} title={t('source.title')} message={t('source.message')}>
         {isImportEnabled && (

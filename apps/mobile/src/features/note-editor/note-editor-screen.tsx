@@ -3,13 +3,13 @@ import type {ScreenProps} from '../navigation/routes.ts';
 import {NoteEditor} from './note-editor.tsx';
 
 export function NoteEditorScreen({route}: ScreenProps<'NoteEditor'>): ReactElement {
-  const [discardCount, setDiscardCount] = useState(0);
-  // A new key remounts the editor, which then loads the stored note instead of the discarded draft.
+  const [reloadCount, setReloadCount] = useState(0);
+  // A new key remounts the editor, which then loads the stored draft or note again.
   return (
     <NoteEditor
-      key={`${route.params.noteId}/${discardCount}`}
+      key={`${route.params.noteId}/${reloadCount}`}
       {...route.params}
-      onDraftDiscarded={() => setDiscardCount(discardCount + 1)}
+      onReload={() => setReloadCount(reloadCount + 1)}
     />
   );
 }

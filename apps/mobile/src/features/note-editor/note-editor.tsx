@@ -17,10 +17,10 @@ import {usePhotoPicker} from './photos/use-photo-picker.ts';
 import {useDraftAutosave} from './use-draft-autosave.ts';
 import {useEditorHeader} from './use-editor-header.tsx';
 
-type NoteEditorProps = RootStackParams['NoteEditor'] & {onDraftDiscarded(): void};
+type NoteEditorProps = RootStackParams['NoteEditor'] & {onReload(): void};
 
 /** Subscribes to no form value, so that a keystroke re-renders only the components that display it. */
-export function NoteEditor({noteId, importedAd, onDraftDiscarded}: NoteEditorProps): ReactElement {
+export function NoteEditor({noteId, importedAd, onReload}: NoteEditorProps): ReactElement {
   const account = useAccount();
   const navigation = useRootNavigation();
   const confirmDiscard = useDiscardConfirmation();
@@ -51,17 +51,23 @@ export function NoteEditor({noteId, importedAd, onDraftDiscarded}: NoteEditorPro
       settings.updatePreferences({lastDealType: content.dealType});
       savedNoteId = notes.saveNote({noteId, content, baseContent, visibility: form.getValues('visibility')});
     });
-    if (isSaved && savedNoteId === noteId) {
-      navigation.goBack();
-    } else if (isSaved) {
+    if (!isSaved) {
+      return;
+    }
+    if (account.drafts.getDraft(noteId)?.origin === 'conflict') {
+      // The edit conflicts with one that sync applied meanwhile. The notice of the restored draft says so.
+      onReload();
+    } else if (savedNoteId !== noteId) {
       // Another device deleted the note that the previous screen displays.
       navigation.popToTop();
+    } else {
+      navigation.goBack();
     }
   }
 
   function discardDraft(): void {
     if (finishDraft(({drafts}) => drafts.deleteDraft(noteId))) {
-      onDraftDiscarded();
+      onReload();
     }
   }
 

@@ -107,11 +107,13 @@ export function useDraftAutosave(form: NoteForm, session: EditorSession): DraftA
   return {hasWriteFailed, flushDraft, finishDraft};
 }
 
+/** Reverting every edit deletes the draft, unless sync created it, which can also happen while the editor is open. */
 function writeDraft({drafts}: Account, session: EditorSession, values: NoteFormValues): void {
-  const {noteId, baseContent, draftOrigin} = session;
-  if (hasEdits(values, session)) {
-    drafts.saveDraft({noteId, values, baseContent, origin: draftOrigin ?? 'editor'});
-  } else {
+  const {noteId, baseContent} = session;
+  const origin = session.draftOrigin ?? 'editor';
+  if (origin !== 'editor' || hasEdits(values, session)) {
+    drafts.saveDraft({noteId, values, baseContent, origin});
+  } else if (drafts.getDraft(noteId)?.origin === 'editor') {
     drafts.deleteDraft(noteId);
   }
 }

@@ -15,7 +15,6 @@ export function useEditorHeader({isNewNote, isSaveDisabled, onSave}: EditorHeade
   useLayoutEffect(() => {
     navigation.setOptions({
       title: isNewNote ? t('newNote') : t('noteEditor:editTitle'),
-      headerTitleAlign: 'center',
       headerLeft: () => <Button variant="text" label={t('cancel')} onPress={navigation.goBack} />,
       headerRight: () => <Button variant="text" label={t('save')} isDisabled={isSaveDisabled} onPress={onSave} />,
     });

@@ -3,7 +3,7 @@ import {defineMessages} from '../define-messages.ts';
 export const adImport = defineMessages({
   en: {
     source: {
-      title: 'Let the ad fill in your note',
+      title: 'Start from the ad',
       message: 'Choose a screenshot, or photograph the listing sheet. Only you can see the image.',
       gallery: 'Choose image',
       manual: 'Fill in manually',

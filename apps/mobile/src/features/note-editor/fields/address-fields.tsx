@@ -6,7 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../../../i18n/use-language.ts';
-import {useNoteField} from '../form/use-note-field.ts';
+import {useFormSelector, useNoteField} from '../form/use-note-field.ts';
 import {useRegionAutofill} from '../form/use-region-autofill.ts';
 import {FormTextField} from './form-text-field.tsx';
 import {PickerField} from './picker-field.tsx';
@@ -17,6 +17,7 @@ export function AddressFields(): ReactElement {
   const {t} = useTranslation(['noteEditor', 'note']);
   const language = useLanguage();
   const autofillRegion = useRegionAutofill();
+  const address = useFormSelector((values) => values.address);
   const city = useNoteField('city');
   const district = useNoteField('district');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -47,7 +48,9 @@ export function AddressFields(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
         onClear={() => selectRegion({city: null, district: null})}
       />
-      {isSheetOpen && <RegionSheet region={region} onSelect={selectRegion} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <RegionSheet region={region} address={address} onSelect={selectRegion} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

@@ -3,7 +3,9 @@ import type {FieldErrorCode} from '@viewing-notes/domain/validation/field-errors
 import type {ReactElement} from 'react';
 import {useFormContext, type FieldPathByValue} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {TextField, type TextFieldProps} from '../../../ui/text-field.tsx';
+import {spacing} from '../../../ui/tokens.ts';
 import {useNoteField} from '../form/use-note-field.ts';
 import {validateFields} from '../form/use-note-form.ts';
 import {AdSourceBadge} from './field-label.tsx';
@@ -34,14 +36,25 @@ export function FormTextField(props: FormTextFieldProps): ReactElement {
   }
 
   return (
-    <TextField
-      enterKeyHint={textFieldProps.multiline === true ? undefined : 'done'}
-      {...textFieldProps}
-      labelAccessory={<AdSourceBadge adSource={adSource} />}
-      error={errorCode && (errorMessages?.[errorCode] ?? t(`field.${errorCode}`, {min: limits?.min, max: limits?.max}))}
-      value={value}
-      onChangeText={changeText}
-      onBlur={validateTypedText}
-    />
+    <View>
+      <TextField
+        enterKeyHint={textFieldProps.multiline === true ? undefined : 'done'}
+        {...textFieldProps}
+        error={
+          errorCode && (errorMessages?.[errorCode] ?? t(`field.${errorCode}`, {min: limits?.min, max: limits?.max}))
+        }
+        value={value}
+        onChangeText={changeText}
+        onBlur={validateTypedText}
+      />
+      <View style={styles.badge}>
+        <AdSourceBadge adSource={adSource} />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // On the input's top border. Beside the label it would wrap in a narrow column and misalign the row's inputs.
+  badge: {position: 'absolute', top: spacing.lg, right: spacing.sm, pointerEvents: 'none'},
+});

@@ -1,4 +1,5 @@
 import {formatCity, formatDistrict, formatRegion} from '@viewing-notes/domain/format/format-home';
+import {parseAddress} from '@viewing-notes/domain/geography/address';
 import {searchDistricts} from '@viewing-notes/domain/geography/district-search';
 import {CITIES, findCity} from '@viewing-notes/domain/geography/districts';
 import type {Region} from '@viewing-notes/domain/notes/note-form-changes';
@@ -20,9 +21,15 @@ interface RegionSelection {
   onSelect(region: Region): void;
 }
 
-export function RegionSheet({region, onSelect, onClose}: RegionSelection & {onClose(): void}): ReactElement {
+interface RegionSheetProps extends RegionSelection {
+  address: string;
+  onClose(): void;
+}
+
+/** Starts with a search for the district in `address` when several cities have a district of that name. */
+export function RegionSheet({region, address, onSelect, onClose}: RegionSheetProps): ReactElement {
   const {t} = useTranslation('noteEditor');
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useState(region.city === null ? (parseAddress(address).district ?? '') : '');
   return (
     <BottomSheet title={t('region.label')} onClose={onClose}>
       <SearchField

@@ -67,7 +67,7 @@ export function StarField({path, label, isOptional = false}: StarFieldProps): Re
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
-  label: {flexGrow: 1, flexShrink: 1},
+  label: {flexGrow: 1, flexShrink: 1, marginVertical: -spacing.xs},
   // The margin aligns the outer stars, instead of their touch targets, with the surrounding text.
   stars: {flexDirection: 'row', marginHorizontal: -spacing.sm},
   star: {width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center'},

@@ -1,3 +1,5 @@
+import type {PhotoReference} from '@viewing-notes/domain/notes/note-content';
+import findLastIndex from 'lodash/findLastIndex.js';
 import {useState} from 'react';
 import type {ImageSource} from '../../../platform/device-services.ts';
 import {useImagePicker} from '../../device/use-image-picker.ts';
@@ -24,22 +26,28 @@ export function usePhotoPicker(form: NoteForm, flushDraft: () => void): PhotoPic
     flushDraft();
     setActiveSource(source);
     try {
-      await appendPhotos(await pickImages({source, maxCount, purpose: 'photo'}));
+      await storePhotos(await pickImages({source, maxCount, purpose: 'photo'}));
     } finally {
       setActiveSource(null);
     }
     flushDraft();
   }
 
-  async function appendPhotos(uris: string[]): Promise<void> {
+  async function storePhotos(uris: string[]): Promise<void> {
     for (const uri of uris) {
       const photo = await storePhoto(uri, {isAdImage: false});
       if (photo === null) {
         return;
       }
-      form.setValue('photos', [...form.getValues('photos'), photo]);
+      form.setValue('photos', insertPhoto(form.getValues('photos'), photo));
     }
   }
 
   return {activeSource, addPhotos};
+}
+
+/** Inserts `photo` after the user's last own photo, so that the first one replaces an ad image as the cover. */
+function insertPhoto(photos: PhotoReference[], photo: PhotoReference): PhotoReference[] {
+  const index = findLastIndex(photos, {isAdImage: false}) + 1;
+  return [...photos.slice(0, index), photo, ...photos.slice(index)];
 }

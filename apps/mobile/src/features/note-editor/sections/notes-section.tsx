@@ -1,4 +1,4 @@
-import {formatShortDate} from '@viewing-notes/domain/format/format-date';
+import {formatDate} from '@viewing-notes/domain/format/format-date';
 import {joinFacts} from '@viewing-notes/domain/format/format-home';
 import type {NoteFormValues} from '@viewing-notes/domain/notes/note-form-values';
 import {NOTE_MAX_LENGTHS} from '@viewing-notes/domain/notes/note-limits';
@@ -25,5 +25,5 @@ export function NotesSection(): ReactElement {
 }
 
 function formatSummary({viewedOn, notes}: NoteFormValues): string {
-  return joinFacts([viewedOn !== null && formatShortDate(viewedOn), notes.trim()]);
+  return joinFacts([viewedOn !== null && formatDate(viewedOn), notes.trim()]);
 }

@@ -2,11 +2,11 @@ import {copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, 
 import {dirname, join} from 'node:path';
 import {DatabaseSync} from 'node:sqlite';
 import {fileURLToPath, pathToFileURL} from 'node:url';
-import type {PlatformServices} from '../../src/platform/platform-services.ts';
+import type {DataServices} from '../../src/data/data-services.ts';
 import type {DatabaseService, FileService, SecretService, SqlValue} from '../../src/platform/storage-services.ts';
 import {createTestNetwork, type TestNetwork} from './test-network.ts';
 
-export interface NodeServices extends Pick<PlatformServices, 'apiBaseUrl' | 'databases' | 'files' | 'secrets'> {
+export interface NodeServices extends Pick<DataServices, 'apiBaseUrl' | 'databases' | 'files' | 'secrets'> {
   network: TestNetwork;
 }
 

@@ -41,7 +41,9 @@ export function createTestNetwork(apiBaseUrl: string): TestNetwork {
       const request = {method: options.method ?? 'GET', path: url.slice(apiBaseUrl.length), json};
       requests.push(request);
       // Without the signal, an interceptor can deliver a request after the client has given up on it.
-      return interceptor ? interceptor(request, () => fetch(url, {...options, signal: null})) : fetch(url, options);
+      return interceptor
+        ? interceptor(request, () => fetch(url, {...options, signal: undefined}))
+        : fetch(url, options);
     },
     setOnline(newIsOnline) {
       isOnline = newIsOnline;

@@ -2,7 +2,7 @@ import {errorResponseSchema, STATUS_BY_ERROR_CODE, type ErrorCode} from '@viewin
 import {MAX_IMAGE_BYTE_LENGTH} from '@viewing-notes/domain/api/images';
 import attempt from 'lodash/attempt.js';
 import type * as z from 'zod';
-import type {PlatformServices} from '../../platform/platform-services.ts';
+import type {DataServices} from '../data-services.ts';
 import type {ImageLocator} from '../../platform/storage-services.ts';
 import {ApiError, NetworkError} from './api-errors.ts';
 import {runWithTimeout} from './run-with-timeout.ts';
@@ -37,7 +37,7 @@ export interface HttpClient {
   locateImage(path: string): ImageLocator;
 }
 
-export interface HttpSession {
+interface HttpSession {
   sessionToken: string;
   /** Aborts all current and future requests. */
   signal?: AbortSignal;
@@ -50,7 +50,7 @@ interface EncodedBody {
 }
 
 export function createHttpClient(
-  {apiBaseUrl, network, files}: Pick<PlatformServices, 'apiBaseUrl' | 'network' | 'files'>,
+  {apiBaseUrl, network, files}: Pick<DataServices, 'apiBaseUrl' | 'network' | 'files'>,
   session?: HttpSession,
 ): HttpClient {
   const sessionHeaders = session && {Authorization: `Bearer ${session.sessionToken}`};
@@ -65,7 +65,9 @@ export function createHttpClient(
     const totalTimeoutMs = timeoutMs + (body?.length ?? 0) / MIN_UPLOAD_BYTES_PER_MS;
     try {
       return await runWithTimeout(totalTimeoutMs, [session?.signal, request.signal], async (signal) => {
-        const response = await network.fetch(url, {method, headers: {...sessionHeaders, ...headers}, body, signal});
+        // The cast reconciles the DOM's AbortSignal type with the one in React Native's RequestInit.
+        const options = {method, headers: {...sessionHeaders, ...headers}, body, signal} as RequestInit;
+        const response = await network.fetch(url, options);
         if (!response.ok) {
           throw await readApiError(response);
         }

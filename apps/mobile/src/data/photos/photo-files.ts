@@ -1,4 +1,4 @@
-import type {PlatformServices} from '../../platform/platform-services.ts';
+import type {DataServices} from '../data-services.ts';
 import type {Database} from '../database/database.ts';
 import {deletePhotoFileRow, listUnlistedPhotoFiles, writePhotoFileRow, type PhotoFile} from './photo-file-rows.ts';
 
@@ -16,7 +16,7 @@ export interface PhotoFiles {
 }
 
 export function createPhotoFiles(
-  {files, crashReports}: Pick<PlatformServices, 'files' | 'crashReports'>,
+  {files, crashReports}: Pick<DataServices, 'files' | 'crashReports'>,
   database: Database,
   directory: string,
 ): PhotoFiles {

@@ -1,13 +1,8 @@
 import type {AuthProvider} from '@viewing-notes/domain/api/users';
-import type {PlatformServices} from '../../platform/platform-services.ts';
+import type {DataServices} from '../data-services.ts';
 import type {SecretService} from '../../platform/storage-services.ts';
 
 const SESSION_SECRET_KEY = 'session';
-
-export type ErasureServices = Pick<
-  PlatformServices,
-  'crashReports' | 'databases' | 'files' | 'identity' | 'imageCache' | 'secrets' | 'sharing'
->;
 
 export interface StoredSession {
   userId: string;
@@ -40,7 +35,7 @@ export function deleteStoredSession(secrets: SecretService): Promise<void> {
  * Erases everything that a closed account left on the device; a failed step does not stop the others. The database
  * goes first and the session last, so that the next launch completes an interrupted erasure.
  */
-export async function eraseAccountData(services: ErasureServices, {userId, provider}: StoredSession): Promise<void> {
+export async function eraseAccountData(services: DataServices, {userId, provider}: StoredSession): Promise<void> {
   const steps: (() => Promise<void>)[] = [
     () => services.databases.deleteDatabase(getDatabaseFileName(userId)),
     () => services.files.deleteDirectory(getPhotoDirectory(userId)),

@@ -1,6 +1,6 @@
 import type {ErrorCode} from '@viewing-notes/domain/api/errors';
 import type {User} from '@viewing-notes/domain/api/users';
-import type {PlatformServices} from '../../platform/platform-services.ts';
+import type {DataServices} from '../data-services.ts';
 import type {Account} from '../account.ts';
 import type {AccountContext} from '../account-context.ts';
 import {createApiClient} from '../api/create-api-client.ts';
@@ -18,7 +18,7 @@ import {createSettingsStore} from '../settings/settings-store.ts';
 import {createSyncController} from '../sync/sync-controller.ts';
 import {getDatabaseFileName, getPhotoDirectory, type StoredSession} from './account-storage.ts';
 
-export type AccountServices = Pick<PlatformServices, 'apiBaseUrl' | 'crashReports' | 'databases' | 'files' | 'network'>;
+type AccountServices = Pick<DataServices, 'apiBaseUrl' | 'crashReports' | 'databases' | 'files' | 'network'>;
 
 export interface AccountHandle {
   account: Account;

@@ -4,18 +4,18 @@ import noop from 'lodash/noop.js';
 import {ApiError} from '../api/api-errors.ts';
 import {createHttpClient} from '../api/http-client.ts';
 import {createEmitter} from '../create-emitter.ts';
+import type {DataServices} from '../data-services.ts';
 import {
   deleteStoredSession,
   eraseAccountData,
   readStoredSession,
   writeStoredSession,
-  type ErasureServices,
   type StoredSession,
 } from './account-storage.ts';
-import {openAccount, type AccountHandle, type AccountServices} from './open-account.ts';
+import {openAccount, type AccountHandle} from './open-account.ts';
 import type {SessionManager, SessionState} from './session-state.ts';
 
-export function createSessionManager(services: AccountServices & ErasureServices): SessionManager {
+export function createSessionManager(services: DataServices): SessionManager {
   const stateChanges = createEmitter();
   let state: SessionState = {status: 'restoring'};
   let current: {session: StoredSession; handle: AccountHandle} | null = null;

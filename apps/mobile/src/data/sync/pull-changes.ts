@@ -10,7 +10,7 @@ import {readSetting, writeSetting} from '../settings/setting-rows.ts';
 import {applyNoteTombstone, toNoteContent, toServerState} from './apply-server-note.ts';
 
 /** A full page is several hundred kilobytes, which a weak connection cannot deliver within the default timeout. */
-export const PULL_TIMEOUT_MS = 60_000;
+const PULL_TIMEOUT_MS = 60_000;
 
 /** Each page is committed together with its cursor, so an interrupted pull resumes without a gap. */
 export async function pullChanges({database, http}: AccountContext): Promise<void> {

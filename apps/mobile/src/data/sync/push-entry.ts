@@ -4,7 +4,7 @@ import {ApiError} from '../api/api-errors.ts';
 import type {Database} from '../database/database.ts';
 import {readNote} from '../notes/note-rows.ts';
 import type {OutboxEntry, OutboxKind} from '../outbox/outbox-entry.ts';
-import {deleteEntry, listEntries, updateEntry} from '../outbox/outbox-rows.ts';
+import {deleteEntry, listEntries} from '../outbox/outbox-rows.ts';
 import {writeSetting} from '../settings/setting-rows.ts';
 import {pushContent} from './push-content.ts';
 import {pushSave, pushSaveRemoval} from './push-save.ts';

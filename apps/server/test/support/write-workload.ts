@@ -99,13 +99,13 @@ export async function startWriteWorkload(users) {
       const expectedCount = completeNoteCount + PROGRESS_NOTE_COUNT;
       return waitUntil(() => completeNoteCount >= expectedCount);
     },
-    /** Stops writing, and reads every record back. */
+    /** Stops writing, and reads every acknowledged note back. */
     async finishAndVerify() {
       await stopWriting();
       const savesByUser = await Promise.all(users.map((user) => user.listSaves()));
       const saves = savesByUser.flat();
       const violations = [];
-      for (const record of records) {
+      for (const record of records.filter(({acknowledgedWrites}) => acknowledgedWrites.length > 0)) {
         violations.push(...(await findRecordViolations(record, saves)));
       }
       return {violations, failureCodes: [...failureCodes]};

@@ -4,6 +4,7 @@ import meanBy from 'lodash/meanBy.js';
 import sumBy from 'lodash/sumBy.js';
 import {correctAddresses} from './address/correct-addresses.ts';
 import {deskewRegion, type PageSkew} from './detection/page-skew.ts';
+import {selectRegions} from './detection/select-regions.ts';
 import {loadTextDetector} from './detection/text-detector.ts';
 import {openRgbImage, renderRgbImage, type RgbImage} from './image/rgb-image.ts';
 import {joinCharacters} from './recognition/decode-frames.ts';
@@ -11,7 +12,7 @@ import {countConfidentCharacters, findRotation} from './recognition/find-rotatio
 import type {OutputLayer} from './recognition/output-layer.ts';
 import {loadTextRecognizer, type RecognizedLine, type RecognizeRegion} from './recognition/text-recognizer.ts';
 import {refineLines} from './refinement/refine-lines.ts';
-import {isHorizontal} from './text-region.ts';
+import {getLineLength, isHorizontal} from './text-region.ts';
 
 export type ReadTextLines = (image: RgbImage) => Promise<TextLine[]>;
 
@@ -27,7 +28,7 @@ const MIN_UPRIGHT_COVERAGE = 0.4;
 const LINE_BORDER_PATTERN = /^[| ]+|[| ]+$/g;
 
 function isClearlyUpright(lines: RecognizedLine[]): boolean {
-  const characterCapacity = sumBy(lines, ({region: {width, height}}) => Math.max(width / height, height / width));
+  const characterCapacity = sumBy(lines, ({region}) => getLineLength(region));
   const confidentCount = sumBy(lines, ({characters}) => countConfidentCharacters(characters));
   return confidentCount >= MIN_UPRIGHT_COVERAGE * characterCapacity;
 }
@@ -51,7 +52,7 @@ export async function loadTextReader(outputLayer: OutputLayer, roadNames: RoadNa
     const recognizeRegion: RecognizeRegion = (region) => recognizeLine(image, region);
     const {regions, skew} = await detectText(image);
     const lines: RecognizedLine[] = [];
-    for (const region of regions) {
+    for (const region of selectRegions(regions)) {
       lines.push({region, characters: isHorizontal(region) ? await recognizeRegion(region) : []});
     }
     return {lines, skew, recognizeRegion};

@@ -40,3 +40,8 @@ export function containsCenter(outer: TextRegion, inner: TextRegion): boolean {
 export function sliceRegion(region: TextRegion, startX: number, endX: number): TextRegion {
   return {...moveRegion(region, (startX + endX) / 2, 0), width: endX - startX};
 }
+
+/** Returns the length of a horizontal or sideways line in line heights, each of which holds about 1.25 characters. */
+export function getLineLength({width, height}: TextRegion): number {
+  return Math.max(width / height, height / width);
+}

@@ -15,26 +15,19 @@ const MAX_TILE_PIXEL_COUNT = 600_000;
 /** Context above and below a tile, whose output is discarded. */
 const TILE_MARGIN = 32;
 
-/** The ImageNet statistics with which PaddleOCR trained the detector, for its blue, green and red planes. */
-const PLANE_STATISTICS = [
-  {channel: 2, mean: 123.7, deviation: 58.4},
-  {channel: 1, mean: 116.3, deviation: 57.1},
-  {channel: 0, mean: 103.5, deviation: 57.4},
-];
-
 function roundEdgeLength(length: number): number {
   return Math.max(1, Math.round(length / EDGE_MULTIPLE)) * EDGE_MULTIPLE;
 }
 
-/** Returns the rows from `top` to `bottom`, exclusive, as standardized color planes. */
+/** Returns the rows from `top` to `bottom`, exclusive, as planar blue, green and red from -1 to 1. */
 function createTileInput(image: RgbImage, top: number, bottom: number): FloatTensor {
   const planeLength = (bottom - top) * image.width;
   const pixels = image.data.subarray(top * image.width * CHANNEL_COUNT);
   const data = new Float32Array(CHANNEL_COUNT * planeLength);
-  for (const [planeIndex, {channel, mean, deviation}] of PLANE_STATISTICS.entries()) {
-    const planeOffset = planeIndex * planeLength;
+  for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
+    const planeOffset = (CHANNEL_COUNT - 1 - channel) * planeLength;
     for (let pixelIndex = 0; pixelIndex < planeLength; pixelIndex++) {
-      data[planeOffset + pixelIndex] = (pixels[pixelIndex * CHANNEL_COUNT + channel]! - mean) / deviation;
+      data[planeOffset + pixelIndex] = pixels[pixelIndex * CHANNEL_COUNT + channel]! / 127.5 - 1;
     }
   }
   return {data, dims: [1, CHANNEL_COUNT, bottom - top, image.width]};

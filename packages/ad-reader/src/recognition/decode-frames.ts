@@ -12,17 +12,18 @@ export interface RecognizedCharacter extends Candidate {
   offsetX: number;
 }
 
-const MIN_CANDIDATE_PROBABILITY = 0.002;
+const MIN_CANDIDATE_PROBABILITY = 0.001;
 const MAX_CANDIDATE_COUNT = 8;
+const MIN_SPACE_PROBABILITY = 0.5;
+const SPACE: Candidate = {text: ' ', probability: 1};
 const CHINESE_CHARACTER = /\p{Script=Han}/u;
 
-/** Returns the readings of a frame, given that it is not blank. */
-function listCandidates(frame: Float32Array, classTexts: string[]): Candidate[] {
-  const nonBlankProbability = 1 - frame[BLANK_CLASS_INDEX]!;
+/** Returns the readings of a frame, given that it holds a glyph, which has the probability `glyphProbability`. */
+function listCandidates(frame: Float32Array, classTexts: string[], glyphProbability: number): Candidate[] {
   const candidates: Candidate[] = [];
-  for (let classIndex = BLANK_CLASS_INDEX + 1; classIndex < frame.length; classIndex++) {
-    if (frame[classIndex]! >= MIN_CANDIDATE_PROBABILITY) {
-      candidates.push({text: classTexts[classIndex]!, probability: frame[classIndex]! / nonBlankProbability});
+  for (let classIndex = 0; classIndex < frame.length; classIndex++) {
+    if (frame[classIndex]! >= MIN_CANDIDATE_PROBABILITY && classTexts[classIndex]!.trim() !== '') {
+      candidates.push({text: classTexts[classIndex]!, probability: Math.min(1, frame[classIndex]! / glyphProbability)});
     }
   }
   return candidates.sort((left, right) => right.probability - left.probability).slice(0, MAX_CANDIDATE_COUNT);
@@ -44,26 +45,43 @@ export function decodeFrames(
 ): RecognizedCharacter[] {
   const characters: RecognizedCharacter[] = [];
   const frameCount = probabilities.length / classTexts.length;
-  let isAfterBlank = true;
+  const spaceClassIndex = classTexts.indexOf(' ');
+  let isAfterGap = true;
+  // A space has no center, so its probability is spread over the frames of the gap.
+  let spaceProbability = 0;
+
   for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
     const frame = probabilities.subarray(frameIndex * classTexts.length, (frameIndex + 1) * classTexts.length);
-    const candidates = frame[BLANK_CLASS_INDEX]! < 0.5 ? listCandidates(frame, classTexts) : [];
+    const glyphProbability = 1 - frame[BLANK_CLASS_INDEX]! - frame[spaceClassIndex]!;
+    const candidates = glyphProbability > 0.5 ? listCandidates(frame, classTexts, glyphProbability) : [];
     const [best] = candidates;
-    const previous = isAfterBlank ? undefined : characters.at(-1);
-    isAfterBlank = !best;
+    const previous = isAfterGap ? undefined : characters.at(-1);
+    spaceProbability += frame[spaceClassIndex]!;
+    isAfterGap = !best;
     if (!best) {
       continue;
     }
-    const character = {...best, candidates, offsetX: ((frameIndex + 0.5) / frameCount - 0.5) * regionWidth};
+    const offsetX = ((frameIndex + 0.5) / frameCount - 0.5) * regionWidth;
     if (!previous || !isSameGlyph(previous, best)) {
-      characters.push(character);
+      if (spaceProbability > MIN_SPACE_PROBABILITY && characters.length > 0) {
+        characters.push({...SPACE, candidates: [SPACE], offsetX: (characters.at(-1)!.offsetX + offsetX) / 2});
+      }
+      characters.push({...best, candidates, offsetX});
     } else if (best.probability > previous.probability) {
-      characters[characters.length - 1] = character;
+      characters[characters.length - 1] = {...best, candidates, offsetX};
     }
+    spaceProbability = 0;
   }
   return characters;
 }
 
 export function joinCharacters(characters: Candidate[]): string {
   return characters.map(({text}) => text).join('');
+}
+
+/** Returns the characters of each match of the global `pattern`. Every class text is one UTF-16 code unit. */
+export function findMatches(characters: RecognizedCharacter[], pattern: RegExp): RecognizedCharacter[][] {
+  return [...joinCharacters(characters).matchAll(pattern)].map(({index, 0: text}) =>
+    characters.slice(index, index + text.length),
+  );
 }

@@ -1,0 +1,36 @@
+import inRange from 'lodash/inRange.js';
+import type {TextRegion} from '../text-region.ts';
+import {findMatches, type RecognizedCharacter} from './decode-frames.ts';
+
+const FULL_WIDTH_PITCH_RANGE = {min: 0.69, max: 1.15};
+/** A letter that resembles a digit, inside a number or before its unit. */
+const DIGIT_LOOKALIKE_PATTERN = /(?<![A-Za-z])[IOSZbglosz](?=[\dF樓坪萬房]|[,.]\d)|(?<=\d)B(?=[\dF樓坪萬])/g;
+const MIN_DIGIT_PROBABILITY = 0.01;
+
+/** Returns the mean distance between the glyphs of `characters`, relative to the height of their region. */
+export function calculatePitch(characters: RecognizedCharacter[], region: TextRegion): number {
+  const glyphs = characters.filter(({text}) => text !== ' ');
+  return (glyphs.at(-1)!.offsetX - glyphs[0]!.offsetX) / (glyphs.length - 1) / region.height;
+}
+
+/** Full-width digits stand so far apart that the recognizer finds spaces between them. */
+function joinFullWidthDigits(characters: RecognizedCharacter[], region: TextRegion): RecognizedCharacter[] {
+  const fullWidthCharacters = findMatches(characters, /\d[\d,. ]*\d/g)
+    .filter((digits) => inRange(calculatePitch(digits, region), FULL_WIDTH_PITCH_RANGE.min, FULL_WIDTH_PITCH_RANGE.max))
+    .flat();
+  return characters.filter((character) => character.text !== ' ' || !fullWidthCharacters.includes(character));
+}
+
+function replaceDigitLookalikes(characters: RecognizedCharacter[]): RecognizedCharacter[] {
+  const lookalikes = findMatches(characters, DIGIT_LOOKALIKE_PATTERN).flat();
+  return characters.map((character) => {
+    const digit = character.candidates.find(
+      ({text, probability}) => /\d/.test(text) && probability >= MIN_DIGIT_PROBABILITY,
+    );
+    return digit && lookalikes.includes(character) ? {...character, ...digit} : character;
+  });
+}
+
+export function correctDigits(characters: RecognizedCharacter[], region: TextRegion): RecognizedCharacter[] {
+  return joinFullWidthDigits(replaceDigitLookalikes(characters), region);
+}

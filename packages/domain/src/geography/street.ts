@@ -26,7 +26,7 @@ const STEM = `(?:${STEM_CHARACTER}[路街]頭?|${STEM_CHARACTER}{1,2}?|(?!${NUME
 const ROAD = `${STEM}${ENDING}${SIDE_STREET}`;
 const SECTION = '\\s?([1-9一二三四五六七八九])\\s?段';
 const LANE = `\\s?(\\d{1,4}|${NUMERAL}{1,7})\\s?巷${NOT_DIRECTIONS}`;
-const VILLAGE = `${HAN}{2,3}?[村里](?!${HAN}?${DIRECTION}?${ORDINAL}?[路街巷](?!${HAN}?[路街]))\\s?`;
+const VILLAGE = `(?:${HAN}{2}|(?!${NUMERAL})${HAN}{3})[村里](?!${HAN}?${DIRECTION}?${ORDINAL}?[路街巷](?!${HAN}?[路街]))\\s?`;
 const NEIGHBORHOOD = '[\\d一二三四五六七八九十]{1,3}鄰\\s?';
 
 const STREET_PATTERNS = [`${HAN}{2}[村里]\\s?(?=${HAN}{2,6}[路街])`, `(?:${VILLAGE})?(?:${NEIGHBORHOOD})?`].map(

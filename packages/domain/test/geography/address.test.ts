@@ -56,6 +56,7 @@ describe('buildPublicAddress', () => {
     ['王小明和平東路57號', '臺北市大安區'],
     ['和平東路57巷子裡', '臺北市大安區和平東路'],
     ['大坑村3鄰大坑57號', '臺北市大安區'],
+    ['五水社村3鄰大坑路邊', '臺北市大安區'],
     ["4F, No. 57, Aly. 3, Ln. 96, Sec. 2, Heping E. Rd., Da'an Dist.", '臺北市大安區 Ln. 96, Sec. 2, Heping E. Rd.'],
     ['Sample district, Sample Rd 12', '臺北市大安區 Sample Rd'],
     [null, '臺北市大安區'],
@@ -71,7 +72,7 @@ describe('buildPublicAddress', () => {
     expect(buildPublicAddress({address, city: null, district: null})).toBe(expected);
   });
 
-  test('gives the same result for any two house numbers', () => {
+  test('gives the same result for any two house numbers', async () => {
     const toFullWidth = (value) => String(value).replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
     const addressParts = fc.record({
       prefix: fc.constantFrom('', '106', '王小明 ', '0912-345-678 ', '地址：'),
@@ -119,10 +120,10 @@ describe('buildPublicAddress', () => {
       });
       expect(first).toBe(second);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  test('keeps digits only in a lane, for any text', () => {
+  test('keeps digits only in a lane, for any text', async () => {
     const addressLikeText = fc.string({
       unit: fc.constantFrom(...'中山大安區路街段巷弄號樓之村里鄰五十57５ -,'),
       maxLength: 30,
@@ -131,7 +132,7 @@ describe('buildPublicAddress', () => {
     const property = fc.property(fc.oneof(addressLikeText, fc.string({unit: 'binary'})), (address) => {
       expect(buildPublicAddress({address, ...PICKED_REGION}).replace(/\d+巷$/, '')).not.toMatch(/[\d號弄樓之]/);
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });
 

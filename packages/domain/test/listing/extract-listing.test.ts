@@ -110,7 +110,7 @@ test('ignores text past the length limit', () => {
   expect(extractListingFromText(text)).toMatchObject({price: 29_800_000, areaPing: null});
 });
 
-test('returns valid note content for any lines', () => {
+test('returns valid note content for any lines', async () => {
   const words =
     '總價 租金 管理費 車位 權狀 室內 主建物 陽台 樓層 樓高 屋齡 未滿 萬 億 元/月 坪 m² 年 F 樓 B 房 廳 衛 / ~ . , : ( ) 台北市 永和區 東區 中正路 號 十 兩';
   const token = fc.oneof(fc.constantFrom(' ', ...words.split(' ')), fc.nat(30).map(String), fc.nat(30_000).map(String));
@@ -129,7 +129,7 @@ test('returns valid note content for any lines', () => {
       content,
     );
   });
-  fc.assert(property, {seed: 1, numRuns: 2000});
+  await fc.assert(property, {seed: 1, numRuns: 2000});
 });
 
 // A pattern with exponential or cubic backtracking would not finish within the test timeout.

@@ -67,11 +67,11 @@ describe('parsePrice', () => {
     },
   );
 
-  test('converts any whole TWD price from 萬 without a rounding error', () => {
+  test('converts any whole TWD price from 萬 without a rounding error', async () => {
     const property = fc.property(fc.integer({min: 1, max: 10_000_000_000}), (value) => {
       expect(parsePrice((value / 10_000).toFixed(4), 'buy')).toEqual({value});
     });
-    fc.assert(property, PROPERTY_OPTIONS);
+    await fc.assert(property, PROPERTY_OPTIONS);
   });
 });
 
@@ -138,7 +138,7 @@ test.each([
   expect(parseBuildingAge(text)).toEqual({value});
 });
 
-test('returns a finite value or an error for any text', () => {
+test('returns a finite value or an error for any text', async () => {
   const numberLikeText = fc.string({unit: fc.constantFrom(...'0159,. -/萬億千百十兩零點kb$元坪年月'), maxLength: 12});
   const property = fc.property(fc.oneof(numberLikeText, fc.string({unit: 'binary'})), (text) => {
     const parsers = [parseAmount, parseArea, parseFloor, parseQuantity, parseBuildingAge];
@@ -146,5 +146,5 @@ test('returns a finite value or an error for any text', () => {
       expect('error' in parsed || Number.isFinite(parsed.value)).toBe(true);
     }
   });
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });

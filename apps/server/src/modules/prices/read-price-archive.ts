@@ -1,9 +1,10 @@
-import {compose} from 'node:stream';
+import {pipeline} from 'node:stream';
 import {crc32} from 'node:zlib';
 import {CITIES, normalizeRegionName} from '@viewing-notes/domain/geography/districts';
 import type {DealType} from '@viewing-notes/domain/notes/note-enums';
 import {parse} from 'csv-parse';
 import mapValues from 'lodash/mapValues.js';
+import noop from 'lodash/noop.js';
 import {openPromise, type Entry, type ZipFile} from 'yauzl';
 import {COLUMN_NAMES, type RegistryRow} from './registry-row.ts';
 
@@ -85,7 +86,8 @@ async function* readCsvMember<Fields extends object>(
     skip_empty_lines: true,
     max_record_size: MAX_ROW_BYTE_LENGTH,
   });
-  const rows: AsyncIterable<string[]> = compose(readVerifiedChunks(zipFile, entry), parser);
+  // pipeline destroys the parser with any error, which the loop then throws.
+  const rows: AsyncIterable<string[]> = pipeline(readVerifiedChunks(zipFile, entry), parser, noop);
   let selectFields: ((values: string[]) => Fields | null) | undefined;
   for await (const values of rows) {
     if (selectFields === undefined) {
@@ -105,7 +107,7 @@ function createFieldSelector<Fields extends object>(
   if (missingNames.length > 0) {
     throw new Error(`${fileName} lacks the column ${missingNames.join(', ')}`);
   }
-  const columnIndexes = mapValues(columnNames, (name: string) => header.indexOf(name)) as Record<string, number>;
+  const columnIndexes = mapValues(columnNames as Record<string, string>, (name) => header.indexOf(name));
   // PostgreSQL rejects U+0000 in text.
   return (values) =>
     values.length === header.length

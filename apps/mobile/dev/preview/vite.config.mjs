@@ -11,5 +11,6 @@ export default defineConfig({
   },
   optimizeDeps: {rolldownOptions: {resolve: {extensions: ['.web.js', '.mjs', '.js', '.json']}}},
   server: {host: '127.0.0.1', strictPort: true},
+  cacheDir: process.env.PREVIEW_CACHE_DIRECTORY,
   clearScreen: false,
 });

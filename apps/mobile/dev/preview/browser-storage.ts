@@ -72,7 +72,6 @@ export async function createBrowserFiles(): Promise<FileService> {
     writeFile,
     deleteFile,
     copyFile: async (sourceUri, path) => writeFile(path, await readFile(sourceUri)),
-    listFileNames: async (directory) => listPaths(directory).map((path) => path.slice(directory.length + 1)),
     deleteDirectory: async (directory) => void (await Promise.all(listPaths(directory).map(deleteFile))),
   };
 }

@@ -23,8 +23,6 @@ export interface FileService {
   writeFile(relativePath: string, content: Uint8Array<ArrayBuffer> | string): Promise<void>;
   /** Creates missing parent directories. */
   copyFile(sourceUri: string, relativePath: string): Promise<void>;
-  /** Returns the names of the files in a directory, or none if the directory is missing. */
-  listFileNames(relativePath: string): Promise<string[]>;
   /** A missing file is not an error. */
   deleteFile(relativePath: string): Promise<void>;
   /** Deletes recursively. A missing directory is not an error. */

@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../../i18n/use-language.ts';
 import {Card} from '../../ui/card.tsx';
 import {createFact, FactList, omitUnknownFacts} from '../../ui/fact-list.tsx';
-import {AdSourceBadge} from '../note-editor/fields/field-label.tsx';
+import {AdSourceBadge} from '../note-editor/fields/ad-source-badge.tsx';
 
 interface OtherFieldsCardProps {
   listing: ListingFields;

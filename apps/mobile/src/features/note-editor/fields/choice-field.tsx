@@ -4,9 +4,10 @@ import type {FieldPathValue} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../../ui/chip.tsx';
 import type {Option} from '../../../ui/option.ts';
+import {Text} from '../../../ui/text.tsx';
 import {spacing} from '../../../ui/tokens.ts';
 import {useNoteField} from '../form/use-note-field.ts';
-import {FieldLabel} from './field-label.tsx';
+import {AdSourceBadge} from './ad-source-badge.tsx';
 
 type ChoicePath = 'buildingType' | 'rentalType' | 'privateDetails.decisionStatus';
 
@@ -21,7 +22,12 @@ export function ChoiceField<Path extends ChoicePath>({path, label, options}: Cho
   const {value, setValue, adSource} = useNoteField<ChoicePath>(path);
   return (
     <View>
-      <FieldLabel label={label} adSource={adSource} />
+      <View style={styles.labelRow}>
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+        <AdSourceBadge adSource={adSource} />
+      </View>
       <ChipGroup<typeof value>
         options={options}
         value={value}
@@ -53,5 +59,6 @@ export function ChipGroup<Value>({options, value, onSelect}: ChipGroupProps<Valu
 }
 
 const styles = StyleSheet.create({
+  labelRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between'},
   group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

@@ -3,12 +3,10 @@ import type {FieldErrorCode} from '@viewing-notes/domain/validation/field-errors
 import type {ReactElement} from 'react';
 import {useFormContext, type FieldPathByValue} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {TextField, type TextFieldProps} from '../../../ui/text-field.tsx';
-import {spacing} from '../../../ui/tokens.ts';
 import {useNoteField} from '../form/use-note-field.ts';
 import {validateFields} from '../form/use-note-form.ts';
-import {AdSourceBadge} from './field-label.tsx';
+import {AdSourceOverlay} from './ad-source-badge.tsx';
 
 export interface FormTextFieldProps extends TextFieldProps {
   path: FieldPathByValue<NoteFormValues, string>;
@@ -36,7 +34,7 @@ export function FormTextField(props: FormTextFieldProps): ReactElement {
   }
 
   return (
-    <View>
+    <AdSourceOverlay adSource={adSource}>
       <TextField
         enterKeyHint={textFieldProps.multiline === true ? undefined : 'done'}
         {...textFieldProps}
@@ -47,14 +45,6 @@ export function FormTextField(props: FormTextFieldProps): ReactElement {
         onChangeText={changeText}
         onBlur={validateTypedText}
       />
-      <View style={styles.badge}>
-        <AdSourceBadge adSource={adSource} />
-      </View>
-    </View>
+    </AdSourceOverlay>
   );
 }
-
-const styles = StyleSheet.create({
-  // On the input's top border. Beside the label it would wrap in a narrow column and misalign the row's inputs.
-  badge: {position: 'absolute', top: spacing.lg, right: spacing.sm, pointerEvents: 'none'},
-});

@@ -11,7 +11,7 @@ import {Text} from '../../../ui/text.tsx';
 import {createThemedStyles} from '../../../ui/theme.ts';
 import {MIN_TOUCH_SIZE, radius, spacing} from '../../../ui/tokens.ts';
 import {Touchable} from '../../../ui/touchable.tsx';
-import {FieldLabel} from './field-label.tsx';
+import {AdSourceOverlay} from './ad-source-badge.tsx';
 
 interface PickerFieldProps {
   label: string;
@@ -36,21 +36,25 @@ export function PickerField(props: PickerFieldProps): ReactElement {
   }
 
   return (
-    <View style={styles.field}>
-      <FieldLabel label={label} adSource={adSource} />
-      <View style={[styles.box, isInvalid && styles.invalidBox]}>
-        <Touchable aria-label={label} aria-valuetext={displayedText} onPress={openPicker} style={styles.button}>
-          <Icon icon={icon} size={18} color="primary" />
-          <Text color={valueText === null ? 'textSecondary' : 'text'} style={styles.value}>
-            {displayedText}
-          </Text>
-        </Touchable>
-        {valueText !== null && (
-          <IconButton icon={X} color="textSecondary" label={t('clearField', {label})} onPress={onClear} />
-        )}
+    <AdSourceOverlay adSource={adSource}>
+      <View style={styles.field}>
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+        <View style={[styles.box, isInvalid && styles.invalidBox]}>
+          <Touchable aria-label={label} aria-valuetext={displayedText} onPress={openPicker} style={styles.button}>
+            <Icon icon={icon} size={18} color="primary" />
+            <Text color={valueText === null ? 'textSecondary' : 'text'} style={styles.value}>
+              {displayedText}
+            </Text>
+          </Touchable>
+          {valueText !== null && (
+            <IconButton icon={X} color="textSecondary" label={t('clearField', {label})} onPress={onClear} />
+          )}
+        </View>
+        <FieldMessage error={isInvalid ? t('errors:field.invalid') : undefined} />
       </View>
-      <FieldMessage error={isInvalid ? t('errors:field.invalid') : undefined} />
-    </View>
+    </AdSourceOverlay>
   );
 }
 

@@ -36,7 +36,7 @@ export function StarField({path, label, isOptional = false}: StarFieldProps): Re
   }
 
   return (
-    <View>
+    <View style={errorCode !== undefined && styles.invalidField}>
       <View style={styles.row}>
         <Text variant="callout" style={[styles.label, {flexBasis: minLabelWidth}]}>
           {label}
@@ -66,6 +66,7 @@ export function StarField({path, label, isOptional = false}: StarFieldProps): Re
 }
 
 const styles = StyleSheet.create({
+  invalidField: {paddingBottom: spacing.sm},
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
   label: {flexGrow: 1, flexShrink: 1, marginVertical: -spacing.xs},
   // The margin aligns the outer stars, instead of their touch targets, with the surrounding text.

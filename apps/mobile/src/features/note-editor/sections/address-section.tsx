@@ -38,7 +38,7 @@ export function AddressSection(): ReactElement {
   return (
     <CollapsibleSection name="address" title={t('sections.address')} formatSummary={formatSummary}>
       <AddressFields />
-      <FieldRow minFieldWidth={96}>
+      <FieldRow>
         <NumberField
           path="floor"
           label={t('note:fields.floor')}

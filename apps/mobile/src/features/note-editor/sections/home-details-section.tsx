@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../../../i18n/use-language.ts';
 import {Text} from '../../../ui/text.tsx';
 import {ChoiceField} from '../fields/choice-field.tsx';
-import {AdSourceBadge} from '../fields/field-label.tsx';
+import {AdSourceBadge} from '../fields/ad-source-badge.tsx';
 import {FieldRow} from '../fields/field-row.tsx';
 import {FormTextField} from '../fields/form-text-field.tsx';
 import {NumberField} from '../fields/number-field.tsx';
@@ -40,7 +40,7 @@ export function HomeDetailsSection(): ReactElement {
   return (
     <CollapsibleSection name="homeDetails" title={t('noteEditor:sections.homeDetails')} formatSummary={formatSummary}>
       <FormTextField path="complexName" label={t('fields.complexName')} limits={{max: NOTE_MAX_LENGTHS.complexName}} />
-      <FieldRow minFieldWidth={76}>
+      <FieldRow>
         {ROOM_COUNT_PATHS.map((path) => (
           <NumberField key={path} path={path} label={t(`fields.${path}`)} keyboardType="number-pad" />
         ))}

@@ -13,11 +13,6 @@ export function createFileService(): FileService {
       createDirectory(destination.parentDirectory);
       await new File(sourceUri).copy(destination, {overwrite: true});
     },
-    async listFileNames(relativePath) {
-      const directory = new Directory(rootDirectory, relativePath);
-      const entries = directory.exists ? directory.list() : [];
-      return entries.filter((entry) => entry instanceof File).map((file) => file.name);
-    },
     deleteFile: async (relativePath) => deleteIfExists(new File(rootDirectory, relativePath)),
     deleteDirectory: async (relativePath) => deleteIfExists(new Directory(rootDirectory, relativePath)),
   };

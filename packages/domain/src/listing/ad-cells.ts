@@ -49,8 +49,15 @@ export function buildAdCells(lines: readonly TextLine[]): AdCell[] {
   attachLabels(fragments);
   return fragments
     .filter(({text}) => text !== '')
-    .map(({text, box}) => ({text: text.replace(PAIRED_VALUES_PATTERN, ':$2 $1:'), box}))
+    .map(({text, box}) => ({text: separatePairedValues(text), box}))
     .map(({text, box}) => ({text, box, relativeSize: box.height / medianHeight, labels: findLabels(text)}));
+}
+
+/** Slashes also separate whole items, as in 32坪/屋齡12年/8F, so the text before the first slash must be a label. */
+function separatePairedValues(text: string): string {
+  return text.replace(PAIRED_VALUES_PATTERN, (match, secondLabel: string, firstValue: string, offset: number) =>
+    findTrailingLabel(text.slice(0, offset)) === undefined ? match : `:${firstValue} ${secondLabel}:`,
+  );
 }
 
 function createFragments(lines: readonly TextLine[]): Fragment[] {

@@ -139,6 +139,9 @@ function interpretAmount(amount: Amount, evidence: PriceEvidence): Price | null 
   if (isMultiplierMissing(amount, evidence)) {
     return {dealType: 'buy', value: value * TEN_THOUSAND};
   }
+  if (isDealTypeAmbiguous(amount, evidence)) {
+    return null;
+  }
   return evidence.wordingDealType !== 'buy' && isInRange(value, UNMARKED_RENT_RANGE) ? {dealType: 'rent', value} : null;
 }
 
@@ -163,6 +166,12 @@ function isMultiplierMissing({value, role, hasMultiplier, mention}: Amount, evid
   }
   const isTypicalRent = value >= TEN_THOUSAND && value % 500 === 0;
   return evidence.wordingDealType === 'buy' && !isTypicalRent;
+}
+
+/** Low rents are round numbers, so a bare 3,399 may as well be a sale price whose 萬 was not recognized. */
+function isDealTypeAmbiguous({value, role, hasMultiplier, hasCurrency}: Amount, evidence: PriceEvidence): boolean {
+  const isUnmarked = !hasMultiplier && !hasCurrency && !isPriceRole(role) && evidence.wordingDealType === null;
+  return isUnmarked && value < TEN_THOUSAND && value % 100 !== 0;
 }
 
 /** A number without a unit or label must look unlike an ID, a year, a counter and the logo of 591. */

@@ -48,3 +48,7 @@ test.each([
 ])('separates the adjacent items of %j', (text, expected) => {
   expect(extractListingFromText(text)).toMatchObject(expected);
 });
+
+test('reads no rent from a bare number that may be a sale price without its 萬', () => {
+  expect(extractListingFromText('3,399\n38.6坪')).toMatchObject({price: null, dealType: null});
+});

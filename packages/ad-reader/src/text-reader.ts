@@ -24,8 +24,8 @@ interface Page {
 
 /** A page is upright if confident characters fill this share of its lines. */
 const MIN_UPRIGHT_COVERAGE = 0.4;
-/** The rule of a table is read as a vertical bar. */
-const LINE_BORDER_PATTERN = /^[| ]+|[| ]+$/g;
+/** The rule of a table is read as a vertical bar, and its corner as an unpaired bracket. */
+const LINE_BORDER_PATTERN = /^(?:[| ]|[[【「](?!.*[\]】」]))+|(?:[| ]|(?<![[【「].*)[\]】」])+$/g;
 
 function isClearlyUpright(lines: RecognizedLine[]): boolean {
   const characterCapacity = sumBy(lines, ({region}) => getLineLength(region));

@@ -38,14 +38,15 @@ async function chooseBackground(image: Sharp): Promise<string> {
 /** Decodes a JPEG, PNG or HEIC file at no more than the resolution that text recognition needs. */
 export function decodeRgbImage(bytes: Buffer): Promise<RgbImage> {
   return decodeImage(bytes, async (image) => {
-    const {autoOrient, hasAlpha} = await image.metadata();
+    const {autoOrient, format, hasAlpha} = await image.metadata();
     const {width, height} = autoOrient;
     const scale = Math.min(
       MAX_SHORT_EDGE_LENGTH / Math.min(width, height),
       Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
     );
     if (hasAlpha) {
-      image.flatten({background: await chooseBackground(image)});
+      // A decoded HEIC photo always has an alpha channel, and inspecting it would copy all of its pixels.
+      image.flatten({background: format === 'png' ? await chooseBackground(image) : 'white'});
     }
     return renderRgbImage(scale < 1 ? image.resize({width: Math.ceil(width * scale)}) : image);
   });

@@ -1,15 +1,17 @@
 // Ads set the unit of a price at as little as a sixth of the size of its digits. At the digits' scale the recognizer
 // drops it or reads a comma, which turns a sale at 3,399萬 into a rent of 3,399.
+import dropWhile from 'lodash/dropWhile.js';
 import maxBy from 'lodash/maxBy.js';
 import {joinCharacters, type RecognizedCharacter} from '../recognition/decode-frames.ts';
 import type {RecognizedLine, RecognizeRegion} from '../recognition/text-recognizer.ts';
 import {containsCenter, moveRegion, type TextRegion} from '../text-region.ts';
 
-const MIN_UNIT_PROBABILITY = 0.7;
-const CERTAIN_PROBABILITY = 0.98;
+/** Where nothing else was read, it is evidence enough that a unit is the most probable of several thousand classes. */
+const MIN_ADDED_UNIT_PROBABILITY = 0.05;
+const MIN_REPLACING_UNIT_PROBABILITY = 0.7;
+const CERTAIN_PROBABILITY = 0.95;
 
-/** A number that ends its line, apart from what may be a misread unit. */
-const FINAL_NUMBER_PATTERN = /\d[\d,.]+\d(?=\D{0,3}$)/;
+const FINAL_NUMBER_PATTERN = /\d[\d,.]+\d(?=\D*$)/;
 /** The end of the last digit can be read as a character before the unit. */
 const UNIT_PATTERN = /(?<=^.{0,2})(?:(?:萬元?|[億元坪])(?: ?\/ ?[月坪])?|\/月)/;
 
@@ -42,12 +44,18 @@ function getUnitProbability(unit: RecognizedCharacter[]): number {
   return unit[0]?.probability ?? 0;
 }
 
+/** Tells whether the text after a number was large enough to be read at the number's own scale. */
+function isLegibleSuffix(suffix: RecognizedCharacter[]): boolean {
+  const startsWithWord = /^ ?[\p{Script=Han}/FK]/u.test(joinCharacters(suffix));
+  return startsWithWord && suffix.slice(0, 4).every(({probability}) => probability > CERTAIN_PROBABILITY);
+}
+
 function hasUnitInside({region, characters}: RecognizedLine, unitRegion: TextRegion): boolean {
   const [firstCharacter] = findUnit(characters);
   return firstCharacter !== undefined && containsCenter(unitRegion, moveRegion(region, firstCharacter.offsetX, 0));
 }
 
-/** Magnifies the area after the number that ends `line`, and appends the unit there unless another line holds it. */
+/** Magnifies the area after the last number of `line`, and appends the unit there unless another line holds it. */
 export async function readSmallUnit(
   recognizeRegion: RecognizeRegion,
   line: RecognizedLine,
@@ -59,7 +67,7 @@ export async function readSmallUnit(
   }
   const characters = line.characters.slice(0, match.index + match[0].length);
   const suffix = line.characters.slice(characters.length);
-  if (suffix.some(({text, probability}) => /\p{Letter}/u.test(text) && probability > CERTAIN_PROBABILITY)) {
+  if (isLegibleSuffix(suffix)) {
     return line;
   }
   const unitRegions = listUnitRegions(line.region, characters.at(-1)!);
@@ -71,5 +79,13 @@ export async function readSmallUnit(
     units.push(findUnit(await recognizeRegion(unitRegion)));
   }
   const unit = maxBy(units, getUnitProbability)!;
-  return getUnitProbability(unit) >= MIN_UNIT_PROBABILITY ? {...line, characters: [...characters, ...unit]} : line;
+  const suffixText = joinCharacters(suffix).trim();
+  const minProbability = /\p{Script=Han}/u.test(suffixText)
+    ? MIN_REPLACING_UNIT_PROBABILITY
+    : MIN_ADDED_UNIT_PROBABILITY;
+  if (getUnitProbability(unit) < minProbability || suffixText.startsWith(joinCharacters(unit))) {
+    return line;
+  }
+  const remark = dropWhile(suffix, ({text}) => text !== '(');
+  return {...line, characters: [...characters, ...unit, ...remark]};
 }

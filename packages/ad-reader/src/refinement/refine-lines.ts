@@ -1,5 +1,6 @@
+import meanBy from 'lodash/meanBy.js';
 import {calculateQuantile} from '../quantile.ts';
-import {joinCharacters, type RecognizedCharacter} from '../recognition/decode-frames.ts';
+import {findMatches, joinCharacters, type RecognizedCharacter} from '../recognition/decode-frames.ts';
 import type {RecognizedLine, RecognizeRegion} from '../recognition/text-recognizer.ts';
 import {containsCenter, moveRegion, type TextRegion} from '../text-region.ts';
 import {completeNumber} from './complete-number.ts';
@@ -9,6 +10,7 @@ import {readSmallUnit} from './read-small-unit.ts';
 const MIN_HEADLINE_HEIGHT_RATIO = 1.3;
 /** The size of the square in which two readings are the same glyph, relative to the lower of their lines. */
 const GLYPH_SIZE_RATIO = 0.6;
+const MIN_LABEL_PROBABILITY = 0.6;
 
 /** Returns the distance from `character` to the nearer end of its line, in line heights. */
 function getEndDistance({offsetX}: RecognizedCharacter, region: TextRegion): number {
@@ -37,6 +39,13 @@ function removeSharedGlyphs({region, characters}: RecognizedLine, lines: Recogni
   return {region, characters: ownCharacters};
 }
 
+/** A tiny label before a large number is read as arbitrary characters, which would make the number part of a phrase. */
+function removeIllegibleLabel({region, characters}: RecognizedLine): RecognizedLine {
+  const [label] = findMatches(characters, /^\D{1,4}(?=\d[\d,]{2})/g);
+  const isIllegible = label !== undefined && meanBy(label, 'probability') < MIN_LABEL_PROBABILITY;
+  return {region, characters: isIllegible ? characters.slice(label.length) : characters};
+}
+
 function isFragmentOf(fragment: RecognizedLine, line: RecognizedLine): boolean {
   return containsCenter(line.region, fragment.region) && /^[\d,.]+$/.test(joinCharacters(fragment.characters));
 }
@@ -59,7 +68,7 @@ export async function refineLines(
 
   for (const headline of headlines) {
     if (lines.includes(headline)) {
-      const completedLine = await completeNumber(recognizeRegion, headline);
+      const completedLine = removeIllegibleLabel(await completeNumber(recognizeRegion, headline));
       const otherLines = lines.filter((line) => line !== headline && !isFragmentOf(line, completedLine));
       lines = [...otherLines, await readSmallUnit(recognizeRegion, completedLine, otherLines)];
     }

@@ -1,4 +1,4 @@
-import {copyFileSync, existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {copyFileSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {DatabaseSync} from 'node:sqlite';
 import {fileURLToPath, pathToFileURL} from 'node:url';
@@ -52,7 +52,6 @@ function createFileService(directory: string): FileService {
     readFile: async (uri) => new Uint8Array(readFileSync(fileURLToPath(uri))),
     writeFile: async (path, content) => writeFileSync(prepareOutputPath(directory, path), content),
     copyFile: async (sourceUri, path) => copyFileSync(fileURLToPath(sourceUri), prepareOutputPath(directory, path)),
-    listFileNames: async (path) => (existsSync(join(directory, path)) ? readdirSync(join(directory, path)) : []),
     deleteFile: async (path) => rmSync(join(directory, path), {force: true}),
     deleteDirectory: async (path) => rmSync(join(directory, path), {force: true, recursive: true}),
   };

@@ -19,6 +19,8 @@ export function registerErrorHandlers(app: App, errorReporter: ErrorReporter): v
         userId: request.userId || undefined,
       });
     }
+    // Fastify closes the connection after an oversized body, so a client that is still sending would miss the answer.
+    reply.removeHeader('connection');
     return reply.code(httpError.statusCode).send(httpError.responseBody);
   });
 }

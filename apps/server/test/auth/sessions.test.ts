@@ -4,7 +4,7 @@ import {DELETE_EXPIRED_SESSIONS_JOB} from '../../src/modules/auth/sessions.ts';
 import {ProviderUnavailableError} from '../../src/providers/provider-types.ts';
 import {describeError, useTestServer} from '../support/use-test-server.ts';
 
-const {server, owner, reader} = useTestServer();
+const {server, owner, reader} = useTestServer({serverOptions: {logger: false}});
 
 function advanceIdleTime(user, dayCount) {
   return server.runSql(

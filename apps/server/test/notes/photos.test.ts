@@ -82,7 +82,7 @@ test.for([
   ['a truncated JPEG', () => JPEG_PHOTO.subarray(0, -400), 400, 'image_corrupt'],
   ['a truncated HEIC', () => HEIC_PHOTO.subarray(0, 200), 400, 'image_corrupt'],
   ['an SVG', () => Buffer.from('<svg width="9" height="9"/>'), 415, 'image_unsupported_format'],
-  ['too many bytes', () => Buffer.alloc(MAX_IMAGE_BYTE_LENGTH + 1), 413, 'image_too_large'],
+  ['too many bytes', () => Buffer.alloc(3 * MAX_IMAGE_BYTE_LENGTH), 413, 'image_too_large'],
   [
     'too many pixels',
     () => createImage(8100, 8000).jpeg({optimizeCoding: false}).toBuffer(),

@@ -40,12 +40,15 @@ const comparableTransactionSchema = z.object({
   price: z.number(),
   areaPing: z.number(),
   pricePerPing: z.number(),
+  hasParking: z.boolean(),
   isParkingDeducted: z.boolean(),
   floor: z.number().int().nullable(),
   totalFloors: z.number().int().nullable(),
   buildingAgeYears: z.number().int().nullable(),
   buildingType: z.enum(BUILDING_TYPES).nullable(),
   rentalType: z.enum(RENTAL_TYPES).nullable(),
+  /** In the median and quartiles: 1 for the most similar transaction, and less for the others. */
+  weight: z.number(),
 });
 
 /** Prices per ping are in TWD. The statistics describe exactly `transactions`, which is ordered most similar first. */

@@ -1,6 +1,6 @@
 import {type Kysely, sql} from 'kysely';
 
-async function createPriceTable(database: Kysely<unknown>): Promise<void> {
+async function createPriceTables(database: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE TABLE price_transactions (
       id text PRIMARY KEY,
@@ -23,8 +23,17 @@ async function createPriceTable(database: Kysely<unknown>): Promise<void> {
       building_type text NOT NULL,
       rental_type text
     );
-    CREATE INDEX price_transactions_district ON price_transactions (deal_type, city, district, transacted_on);
+    CREATE INDEX price_transactions_district ON price_transactions (deal_type, city, district);
+
+    CREATE TABLE road_price_levels (
+      deal_type text NOT NULL,
+      city text NOT NULL,
+      district text,
+      road_section text NOT NULL,
+      price_level double precision NOT NULL,
+      UNIQUE NULLS NOT DISTINCT (deal_type, city, district, road_section)
+    );
   `.execute(database);
 }
 
-export {createPriceTable as up};
+export {createPriceTables as up};

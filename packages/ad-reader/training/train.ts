@@ -13,7 +13,7 @@ import {findMissingFamilies, TRAINING_FAMILIES} from './fonts.ts';
 import {createSeededRandom} from './seeded-random.ts';
 import {readStockOutputLayer} from './stock-output-layer.ts';
 
-const SHARD_COUNT = 32;
+const SHARD_COUNT = 24;
 const WORKER_COUNT = 2;
 
 async function extractSamplesInWorker(seed: number): Promise<Sample[]> {

@@ -13,6 +13,7 @@ export interface RgbImage {
 /** Keeps 8 pt print on a photographed A4 sheet over 20 px high. */
 const MAX_SHORT_EDGE_LENGTH = 2048;
 const MAX_PIXEL_COUNT = 16_000_000;
+const MIN_LIGHT_VALUE = 160;
 
 export async function renderRgbImage(pipeline: Sharp): Promise<RgbImage> {
   const {data, info} = await pipeline.toColorspace('srgb').removeAlpha().raw().toBuffer({resolveWithObject: true});
@@ -23,14 +24,17 @@ export function openRgbImage({data, width, height}: RgbImage): Sharp {
   return sharp(data, {raw: {width, height, channels: CHANNEL_COUNT}});
 }
 
-/** Returns the background on which the visible pixels of a transparent image have the most contrast. */
+/** Returns the background that contrasts with the pixels that border on transparency, which are mostly text. */
 async function chooseBackground(image: Sharp): Promise<string> {
   const thumbnail = image.clone().resize(256, 256, {fit: 'fill', kernel: 'nearest'});
   const pixels = await thumbnail.toColorspace('srgb').raw().toBuffer();
   let lightnessBalance = 0;
+  let previousAlpha = 255;
   for (let offset = 0; offset < pixels.length; offset += 4) {
-    const [, green, , alpha] = pixels.subarray(offset, offset + 4);
-    lightnessBalance += (green! - 160) * alpha!;
+    const green = pixels[offset + 1]!;
+    const alpha = pixels[offset + 3]!;
+    lightnessBalance += (green - MIN_LIGHT_VALUE) * Math.max(0, alpha - previousAlpha);
+    previousAlpha = alpha;
   }
   return lightnessBalance > 0 ? 'black' : 'white';
 }

@@ -3,7 +3,8 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import type {ImportJob} from '@viewing-notes/domain/api/imports';
 import type {TestUser} from './api-client.ts';
 
-const POLLING_INTERVAL_MS = 50;
+/** The app's shortest polling interval. */
+const POLLING_INTERVAL_MS = 100;
 
 export function startImport(user: TestUser, image: Uint8Array, jobId: string = randomUUID()): Promise<ImportJob> {
   return user.fetchBody('PUT', `/v1/imports/${jobId}`, image);

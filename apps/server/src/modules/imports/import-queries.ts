@@ -6,6 +6,7 @@ import {HttpError} from '../../http/http-error.ts';
 // Deadlines use PostgreSQL's clock, which all replicas share.
 const currentTime = sql<Date>`clock_timestamp()`;
 const newDeadline = sql<Date>`${currentTime} + ${IMPORT_TIMEOUT_MS} * interval '1 millisecond'`;
+const isImportOverdue = sql<boolean>`(state in ('uploading', 'reading') and deadline_at <= ${currentTime})`;
 
 export interface ImportKey {
   id: string;
@@ -43,13 +44,17 @@ export async function markImportAsReading(transaction: DatabaseTransaction, {id,
 
 /** Enforces the deadline on each read, so that it also holds when the worker has crashed. */
 export async function getImport(database: Database, {id, userId}: ImportKey): Promise<ImportJob> {
-  await failOverdueImport(database, id);
-  return database
+  const {isOverdue, ...job} = await database
     .selectFrom('importJobs')
-    .select(['id', 'state', 'extracted', 'error'])
+    .select(['id', 'state', 'extracted', 'error', isImportOverdue.as('isOverdue')])
     .where('id', '=', id)
     .where('userId', '=', userId)
     .executeTakeFirstOrThrow(() => new HttpError('not_found', `Import job ${id} does not exist`));
+  if (!isOverdue) {
+    return job;
+  }
+  await failOverdueImport(database, id);
+  return getImport(database, {id, userId});
 }
 
 /** Resolves with undefined when the import has finished, is overdue or was deleted with its account. */
@@ -74,7 +79,6 @@ async function failOverdueImport(database: Database, id: string): Promise<void> 
     .updateTable('importJobs')
     .set({state: 'failed', error: 'timeout'})
     .where('id', '=', id)
-    .where('state', 'in', ['uploading', 'reading'])
-    .where('deadlineAt', '<=', currentTime)
+    .where(isImportOverdue)
     .execute();
 }

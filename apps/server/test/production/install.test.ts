@@ -37,7 +37,7 @@ beforeAll(async () => {
 }, INSTALL_TIMEOUT_MS);
 afterAll(() => deployment.remove());
 
-test.each(['typescript', '@fastify/cors', 'react-native'])('runs without %s', (packageName) => {
+test.each(['vitest', '@fastify/cors', 'react-native'])('runs without %s', (packageName) => {
   expect(existsSync(join(rootDirectory, 'node_modules', packageName))).toBe(false);
 });
 

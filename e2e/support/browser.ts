@@ -6,7 +6,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export const PHONE_VIEWPORT = {width: 390, height: 844};
 
 export function findChromium() {
-  const directories = process.env.PATH.split(delimiter);
+  const directories = (process.env.PATH ?? '').split(delimiter);
   const candidatePaths = EXECUTABLE_NAMES.flatMap((name) => directories.map((directory) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH || candidatePaths.find((path) => existsSync(path));
   if (!executablePath) {

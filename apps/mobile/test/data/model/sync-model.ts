@@ -1,5 +1,6 @@
 import difference from 'lodash/difference.js';
 import mapValues from 'lodash/mapValues.js';
+import {expect} from 'vitest';
 import type {Draft} from '../../../src/data/local-records.ts';
 import type {LoggedRequest} from '../../support/test-network.ts';
 import {getRoute, PUT_NOTE, PUT_PHOTO, PUT_SAVE, PUT_VISIBILITY} from '../support/network-faults.ts';
@@ -32,6 +33,7 @@ function createNoteModel(label: string) {
   );
   const visibility = createVisibilityModel();
   const memo = createValueLedger('memo lines');
+  const lastWriteByDevice = new Map<TestDevice, LoggedRequest['json']>();
   let discardedDrafts: {author: TestDevice; draft: Draft}[] = [];
 
   return {
@@ -51,6 +53,12 @@ function createNoteModel(label: string) {
       memo.recordDeletion(device);
     },
     recordDiscardedDraft: (author: TestDevice, draft: Draft) => discardedDrafts.push({author, draft}),
+    /** Returns what `write` must equal. Any answer advances `baseRevision`, so an unchanged one marks a retry. */
+    recordWrite(device: TestDevice, write: LoggedRequest['json']) {
+      const lastWrite = lastWriteByDevice.get(device);
+      lastWriteByDevice.set(device, write);
+      return lastWrite?.baseRevision === write.baseRevision ? lastWrite : write;
+    },
     observeServerNote(serverNote, requestChoice) {
       fields.forEach(({ledger, readValues}) => ledger.observeServerValues(readValues(serverNote)));
       visibility.observeServerNote(serverNote, requestChoice);
@@ -91,7 +99,9 @@ export function createSyncModel() {
       const route = getRoute(request);
       const note = notes.get(request.path.split('/')[3]);
       const requestChoice = note?.visibility.findLatestChoice(device, request.json?.visibility);
+      const expectedJson = route === PUT_NOTE ? note.recordWrite(device, request.json) : request.json;
       return async (response: Response) => {
+        expect(request.json, 'a retried mutation').toEqual(expectedJson);
         if (!response.ok) {
           return;
         }

@@ -7,6 +7,7 @@ import {runScript} from '../../../../scripts/open-data/test/run-script.ts';
 import {createTemporaryDirectory} from '../../../../scripts/open-data/test/temporary-directory.ts';
 import {createDatabase} from '../../src/database/connection.ts';
 import {importPriceArchive} from '../../src/modules/prices/import-price-archive.ts';
+import {ROC_YEAR_OFFSET} from '../../src/modules/prices/registry-row.ts';
 import {buildDatabaseConnectionConfig} from '../../src/settings/database-connection.ts';
 import {buildPriceArchive, createRentalRow, createSaleRow} from '../support/price-archive.ts';
 import {createTestDatabase} from '../support/test-database.ts';
@@ -14,7 +15,7 @@ import {createTestDatabase} from '../support/test-database.ts';
 const testDatabase = await createTestDatabase();
 const database = createDatabase(buildDatabaseConnectionConfig(testDatabase.databaseUrl));
 
-beforeEach(() => database.deleteFrom('priceTransactions').execute());
+beforeEach(() => sql`TRUNCATE price_transactions, road_price_levels`.execute(database));
 afterAll(async () => {
   await database.destroy();
   await testDatabase.drop();
@@ -120,9 +121,11 @@ describe('skipped rows', () => {
     [{總價元: '0'}, 'invalid_price'],
     [{建物移轉總面積平方公尺: ''}, 'invalid_area'],
   ])('counts sales with %j as %s', async (columns, cause) => {
-    const summary = await importRows({sales: [createSaleRow(columns), createSaleRow(columns), createSaleRow()]});
+    const summary = await importRows({
+      sales: [createSaleRow(columns), createSaleRow(columns), createSaleRow({編號: 'SALE2'})],
+    });
 
-    expect(summary).toEqual({insertedCount: 1, skippedCounts: {[cause]: 2}});
+    expect(summary).toEqual({importedCount: 1, removedCount: 0, skippedCounts: {[cause]: 2}});
   });
 
   test.each([
@@ -131,7 +134,8 @@ describe('skipped rows', () => {
     [{出租型態: ''}, 'not_a_home'],
   ])('counts a rental with %j as %s', async (columns, cause) => {
     expect(await importRows({rentals: [createRentalRow(columns)]})).toEqual({
-      insertedCount: 0,
+      importedCount: 0,
+      removedCount: 0,
       skippedCounts: {[cause]: 1},
     });
   });
@@ -140,7 +144,8 @@ describe('skipped rows', () => {
     await importRows({sales: createSaleRows(0, 3)});
 
     expect(await importRows({sales: createSaleRows(0, 3)})).toEqual({
-      insertedCount: 0,
+      importedCount: 0,
+      removedCount: 0,
       skippedCounts: {already_imported: 3},
     });
   });
@@ -153,7 +158,46 @@ describe('skipped rows', () => {
   });
 });
 
+describe('corrections', () => {
+  test('replaces a stored transaction with its corrected row', async () => {
+    await importRows({sales: [createSaleRow()]});
+
+    await importRows({sales: [createSaleRow({總價元: '38000000'})]});
+
+    expect(await listStoredRows()).toMatchObject([{id: 'SALE1', price: 38_000_000}]);
+  });
+
+  test('removes a stored transaction that is corrected to a non-market deal', async () => {
+    await importRows({sales: [createSaleRow()]});
+
+    const summary = await importRows({sales: [createSaleRow({備註: '親友間交易'})]});
+
+    expect(summary.removedCount).toBe(1);
+    expect(await listStoredRows()).toEqual([]);
+  });
+
+  test('keeps a stored transaction when its later row is malformed', async () => {
+    await importRows({sales: [createSaleRow()]});
+
+    await importRows({sales: [createSaleRow({總價元: ''})]});
+
+    expect(await listStoredRows()).toMatchObject([{price: 40_000_000}]);
+  });
+
+  test('keeps the last of two rows with one id in an archive', async () => {
+    await importRows({sales: [createSaleRow(), createSaleRow({總價元: '38000000'})]});
+
+    expect(await listStoredRows()).toMatchObject([{price: 38_000_000}]);
+  });
+});
+
 describe('invalid archives', () => {
+  test('refuses a member with an overlong line', async () => {
+    const result = importRows({sales: [createSaleRow({備註: 'x'.repeat(300_000)})]});
+
+    await expect(result).rejects.toThrow('a_lvr_land_a.csv has a line of more than 100000 characters');
+  });
+
   test('rolls back the earlier rows when a later member lacks a column', async () => {
     const result = importRows({sales: createSaleRows(0, 450), rentals: [omit(createRentalRow(), '總額元')]});
 
@@ -181,7 +225,7 @@ describe('the command', () => {
   }
 
   test('prints the counts of each archive', async () => {
-    const archive = await buildPriceArchive({sales: [...createSaleRows(0, 2), createSaleRow({交易標的: '土地'})]});
+    const archive = await buildPriceArchive({sales: [...createSaleRows(2, 4), createSaleRow({交易標的: '土地'})]});
 
     expect(await runImportCommand({'actual-prices/2025-q4.zip': archive})).toMatchObject({
       exitCode: 0,
@@ -197,6 +241,30 @@ describe('the command', () => {
 
     expect(result).toMatchObject({exitCode: 1, stderr: expect.stringMatching(/2025-q3\.zip: refused.*truncated/)});
     expect(await listStoredRows()).toMatchObject([{id: 'RENTAL1'}]);
+  });
+
+  test('applies the archive that was published last, whatever its file name', async () => {
+    await runImportCommand({
+      'actual-prices/2026-10-21.zip': await buildPriceArchive({
+        sales: [createSaleRow({總價元: '38000000'})],
+        publishedAt: new Date('2026-10-21'),
+      }),
+      'actual-prices/2026-q3.zip': await buildPriceArchive({
+        sales: [createSaleRow()],
+        publishedAt: new Date('2026-10-01'),
+      }),
+    });
+
+    expect(await listStoredRows()).toMatchObject([{price: 38_000_000}]);
+  });
+
+  test('calculates the price levels of the imported roads', async () => {
+    const sale = createSaleRow({交易年月日: `${new Date().getFullYear() - ROC_YEAR_OFFSET}0101`});
+
+    await runImportCommand({'actual-prices/2025-q4.zip': await buildPriceArchive({sales: [sale]})});
+
+    const {rows} = await sql`SELECT road_section FROM road_price_levels`.execute(database);
+    expect(rows).toEqual([{roadSection: '和平東路二段'}]);
   });
 
   test('names the download command when there is no archive', async () => {

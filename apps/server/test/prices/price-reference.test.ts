@@ -3,6 +3,7 @@ import {priceReferenceSchema} from '@viewing-notes/domain/api/prices';
 import times from 'lodash/times.js';
 import {DateTime} from 'luxon';
 import {afterAll, beforeEach, describe, expect, test} from 'vitest';
+import {updateRoadPriceLevels} from '../../src/modules/prices/road-price-levels.ts';
 import {startTestServer} from '../support/test-server.ts';
 
 const START_TIME = DateTime.now();
@@ -12,14 +13,19 @@ const PARKING = {hasParking: true, price: 33_000_000, areaPing: 40, parkingPrice
 const server = await startTestServer();
 const user = await server.signIn();
 
-beforeEach(() => server.database.deleteFrom('priceTransactions').execute());
+let buildingCount = 0;
+
+beforeEach(async () => {
+  buildingCount = 0;
+  await server.runSql('TRUNCATE price_transactions, road_price_levels');
+});
 afterAll(() => server.stop());
 
 function getPastDate(duration) {
   return START_TIME.minus(duration).toISODate();
 }
 
-/** By default, each row is a sale at TWD 1,000,000 per ping. */
+/** By default, each row is a sale at TWD 1,000,000 per ping, in a 20-year-old building with its own completion date. */
 async function insertTransactions(rowCount, overrides = {}) {
   const rows = times(rowCount, () => ({
     id: randomUUID(),
@@ -36,7 +42,7 @@ async function insertTransactions(rowCount, overrides = {}) {
     hasParking: false,
     floor: 5,
     totalFloors: 12,
-    completedOn: getPastDate({years: 20, months: 6}),
+    completedOn: getPastDate({years: 20, months: 6, days: buildingCount++}),
     buildingType: 'high_rise',
     ...overrides,
   }));
@@ -65,9 +71,9 @@ describe('statistics', () => {
 
     expect(await getReference()).toMatchObject({
       transactionCount: 6,
-      lowerQuartilePricePerPing: 450_000,
+      lowerQuartilePricePerPing: 400_000,
       medianPricePerPing: 700_000,
-      upperQuartilePricePerPing: 950_000,
+      upperQuartilePricePerPing: 1_000_000,
     });
   });
 
@@ -87,27 +93,27 @@ describe('statistics', () => {
     expect(await getReference()).toMatchObject({transactionCount: 4, medianPricePerPing: null});
   });
 
-  test('leaves dissimilar transactions out once five similar ones exist', async () => {
-    await insertTransactions(7);
-    await insertTransactions(20, {road: '信義路', price: 60_000_000});
+  test('weights the median towards the more similar transactions', async () => {
+    await insertTransactions(3);
+    await insertTransactions(6, {road: '信義路', price: 60_000_000});
 
     expect(await getReference({road: '和平東路二段'})).toMatchObject({
-      transactionCount: 7,
+      transactionCount: 9,
       medianPricePerPing: 1_000_000,
     });
   });
 
-  test('widens to other roads to reach five transactions', async () => {
-    await insertTransactions(2);
-    await insertTransactions(20, {road: '信義路'});
+  test('keeps the quartiles within the listed prices when one transaction has most of the weight', async () => {
+    await insertTransactions(1);
+    await insertTransactions(4, {road: '信義路', price: 60_000_000});
 
-    expect(await getReference({road: '和平東路二段'})).toMatchObject({transactionCount: 5});
+    expect(await getReference({road: '和平東路二段'})).toMatchObject({lowerQuartilePricePerPing: 1_000_000});
   });
 
-  test('lists at most 30 transactions', async () => {
-    await insertTransactions(31);
+  test('lists at most 20 transactions', async () => {
+    await insertTransactions(21);
 
-    expect(await listComparableIds()).toHaveLength(30);
+    expect(await listComparableIds()).toHaveLength(20);
   });
 });
 
@@ -119,6 +125,12 @@ describe('selection', () => {
     ['a sale six years ago', {transactedOn: getPastDate({years: 6})}, {}],
     ['a townhouse for an apartment', {buildingType: 'townhouse'}, {buildingType: 'mid_rise'}],
     ['an apartment for a townhouse', {}, {buildingType: 'townhouse'}],
+    ['a walk-up for a home with an elevator', {buildingType: 'walk_up'}, {buildingType: 'high_rise'}],
+    ['a much smaller home', {areaPing: 10.8}, {areaPing: 27}],
+    ['a much larger home', {areaPing: 50}, {areaPing: 27}],
+    ['a home that is much smaller without its parking space', PARKING, {areaPing: 50}],
+    ['a much older building', {}, {buildingAgeYears: 5}],
+    ['a much newer building', {}, {buildingAgeYears: 40}],
   ])('never lists %s', async (_description, overrides, parameters) => {
     await insertTransactions(1, overrides);
 
@@ -130,8 +142,8 @@ describe('selection', () => {
     [{road: '和平東路３段'}, {section: '三段'}],
     [{road: '和平東路二段', lane: '118巷'}, {lane: '118巷'}],
     [{buildingType: 'mid_rise'}, {buildingType: 'mid_rise'}],
-    [{buildingAgeYears: 3}, {completedOn: getPastDate({years: 6})}],
-    [{areaPing: 15}, {areaPing: 18}],
+    [{buildingAgeYears: 14}, {completedOn: getPastDate({years: 16})}],
+    [{areaPing: 22}, {areaPing: 24}],
     [{floor: 1}, {floor: 1}],
     [{totalFloors: 14}, {totalFloors: 14}],
   ])('ranks the closer match to %j first', async (parameters, overrides) => {
@@ -146,7 +158,34 @@ describe('selection', () => {
     await insertTransactions(5, {transactedOn: getPastDate({years: 4})});
     const recentIds = await insertTransactions(5);
 
-    expect(await listComparableIds()).toEqual(recentIds);
+    expect((await listComparableIds()).slice(0, 5)).toEqual(recentIds);
+  });
+
+  test("prefers a road whose prices are like those of the home's road", async () => {
+    await insertTransactions(1, {id: 'a-expensive-road', road: '仁愛路', price: 60_000_000});
+    await insertTransactions(1, {id: 'b-similar-road', road: '信義路', price: 31_000_000});
+    await insertTransactions(1, {id: 'c-same-road'});
+    await server.database
+      .transaction()
+      .execute((transaction) => updateRoadPriceLevels(transaction, START_TIME.toISODate()));
+
+    expect(await listComparableIds({road: '和平東路二段'})).toEqual([
+      'c-same-road',
+      'b-similar-road',
+      'a-expensive-road',
+    ]);
+  });
+
+  test('lists at most three transactions of another building', async () => {
+    await insertTransactions(8, {completedOn: '2020-01-01'});
+
+    expect(await listComparableIds({road: '信義路'})).toHaveLength(3);
+  });
+
+  test("lists every transaction of the home's own building", async () => {
+    await insertTransactions(8, {completedOn: getPastDate({years: 3, months: 2})});
+
+    expect(await listComparableIds({road: '和平東路二段', buildingAgeYears: 3, totalFloors: 12})).toHaveLength(8);
   });
 
   test('matches 台 in the city name', async () => {
@@ -182,7 +221,7 @@ describe('parking basis', () => {
     await insertTransactions(1, PARKING);
 
     expect((await getReference({parkingBasis: 'included'})).transactions).toMatchObject([
-      {pricePerPing: 825_000, isParkingDeducted: false},
+      {pricePerPing: 825_000, hasParking: true, isParkingDeducted: false},
     ]);
   });
 });
@@ -196,7 +235,7 @@ describe('rentals', () => {
   ])('compares %j with %j only', async (parameters, expectedRentalTypes) => {
     await insertTransactions(1, RENTAL);
     await insertTransactions(1, {...RENTAL, rentalType: 'studio', areaPing: 10});
-    await insertTransactions(1, {...RENTAL, rentalType: 'room', areaPing: 4});
+    await insertTransactions(1, {...RENTAL, rentalType: 'room', areaPing: 6});
 
     const {transactions} = await getReference({dealType: 'rent', ...parameters});
 

@@ -53,7 +53,7 @@ function formatMember(rows, columnNames) {
 }
 
 /** Returns the bytes of an archive for one city. Members are not compressed, so a test can corrupt their text. */
-export function buildPriceArchive({city = '臺北市', sales = [], rentals = []}) {
+export function buildPriceArchive({city = '臺北市', sales = [], rentals = [], publishedAt = new Date()}) {
   const members = {
     'a_lvr_land_a.csv': formatMember(sales, Object.keys(sales[0] ?? createSaleRow())),
     'a_lvr_land_a_park.csv': '編號,車位類別\r\n',
@@ -66,7 +66,7 @@ export function buildPriceArchive({city = '臺北市', sales = [], rentals = []}
   };
   const zipFile = new ZipFile();
   for (const [fileName, text] of Object.entries(members)) {
-    zipFile.addBuffer(Buffer.from(text), fileName, {compress: false});
+    zipFile.addBuffer(Buffer.from(text), fileName, {compress: false, mtime: publishedAt});
   }
   zipFile.end();
   return buffer(zipFile.outputStream);

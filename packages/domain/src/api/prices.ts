@@ -41,6 +41,7 @@ const comparableTransactionSchema = z.object({
   areaPing: z.number(),
   pricePerPing: z.number(),
   hasParking: z.boolean(),
+  parkingAreaPing: z.number().nullable(),
   isParkingDeducted: z.boolean(),
   floor: z.number().int().nullable(),
   totalFloors: z.number().int().nullable(),

@@ -23,7 +23,7 @@ async function createPriceTables(database: Kysely<unknown>): Promise<void> {
       building_type text NOT NULL,
       rental_type text
     );
-    CREATE INDEX price_transactions_district ON price_transactions (deal_type, city, district);
+    CREATE INDEX price_transactions_district ON price_transactions (deal_type, city, district, completed_on);
 
     CREATE TABLE road_price_levels (
       deal_type text NOT NULL,

@@ -4,9 +4,10 @@ import type {BuildingType, DealType, RentalType} from '@viewing-notes/domain/not
 import {NOTE_RANGES, type NumberRange} from '@viewing-notes/domain/notes/note-limits';
 import {parseNumeral} from '@viewing-notes/domain/text/numerals';
 import {SQUARE_METERS_PER_PING} from '@viewing-notes/domain/text/parse-number';
+import memoize from 'lodash/memoize.js';
 import round from 'lodash/round.js';
 import {DateTime} from 'luxon';
-import type {PriceTransaction} from './price-transaction.ts';
+import {CITIES_WITHOUT_REGISTERED_DISTRICTS, type PriceTransaction} from './price-transaction.ts';
 import {type RegistryFields, type RegistryRow, ROC_YEAR_OFFSET} from './registry-row.ts';
 
 export type SkipCause =
@@ -19,8 +20,6 @@ export type SkipCause =
   | 'invalid_date'
   | 'invalid_price'
   | 'invalid_area';
-
-const CITIES_WITHOUT_REGISTERED_DISTRICTS = ['新竹市', '嘉義市'];
 
 const HOME_SUBJECT_PATTERN = /^(房地|租賃房屋)/;
 /** Related parties, forced or government sales, defective or stigmatized homes, bare shells and leaseholds. */
@@ -44,6 +43,10 @@ const RENTAL_TYPE_BY_LABEL = new Map<string, RentalType>([
   ['分租雅房', 'room'],
 ]);
 
+// An archive repeats a few thousand distinct dates and floors.
+const parseCachedRocDate = memoize(parseRocDate);
+const parseCachedFloor = memoize(parseFloor);
+
 export function parseRegistryRow({dealType, city, fields}: RegistryRow): PriceTransaction | {skipCause: SkipCause} {
   if (fields === null) {
     return {skipCause: 'wrong_column_count'};
@@ -66,7 +69,7 @@ export function parseRegistryRow({dealType, city, fields}: RegistryRow): PriceTr
   if (district === null && !CITIES_WITHOUT_REGISTERED_DISTRICTS.includes(city)) {
     return {skipCause: 'unknown_district'};
   }
-  const transactedOn = parseRocDate(fields.transactedOn);
+  const transactedOn = parseCachedRocDate(fields.transactedOn);
   if (transactedOn === null) {
     return {skipCause: 'invalid_date'};
   }
@@ -96,9 +99,9 @@ export function parseRegistryRow({dealType, city, fields}: RegistryRow): PriceTr
     hasParking: fields.subject.includes('車位'),
     parkingPrice: keepBelowTotal(parsePrice(fields.parkingPrice), price),
     parkingAreaPing: keepBelowTotal(parseAreaPing(fields.parkingArea), areaPing),
-    floor: parseFloor(fields.floor),
-    totalFloors: parseFloor(fields.totalFloors),
-    completedOn: parseRocDate(fields.completedOn),
+    floor: parseCachedFloor(fields.floor),
+    totalFloors: parseCachedFloor(fields.totalFloors),
+    completedOn: parseCachedRocDate(fields.completedOn),
     ...homeType,
   };
 }

@@ -1,5 +1,10 @@
 import type {BuildingType, DealType, RentalType} from '@viewing-notes/domain/notes/note-enums';
-import {DateTime} from 'luxon';
+
+export const CITIES_WITHOUT_REGISTERED_DISTRICTS = ['新竹市', '嘉義市'];
+/** Older transactions are not compared. */
+export const MAX_TRANSACTION_AGE_DAYS = 5 * 365;
+/** Buildings without a registered completion date are mostly old. */
+export const UNREGISTERED_AGE_YEARS = 50;
 
 /** A market sale or rental of a home, from the actual price registry (實價登錄); a row of `price_transactions`. */
 export interface PriceTransaction {
@@ -7,7 +12,7 @@ export interface PriceTransaction {
   id: string;
   dealType: DealType;
   city: string;
-  /** Null in 新竹市 and 嘉義市, where the registry records no district. */
+  /** Null in CITIES_WITHOUT_REGISTERED_DISTRICTS. */
   district: string | null;
   address: string;
   road: string | null;
@@ -32,6 +37,7 @@ export function calculateBuildingAgeYears({completedOn}: PriceTransaction, today
   if (completedOn === null) {
     return null;
   }
-  const {years} = DateTime.fromISO(today, {zone: 'UTC'}).diff(DateTime.fromISO(completedOn, {zone: 'UTC'}), 'years');
-  return Math.max(0, Math.floor(years));
+  const yearDifference = Number(today.slice(0, 4)) - Number(completedOn.slice(0, 4));
+  const isBeforeAnniversary = today.slice(5) < completedOn.slice(5);
+  return Math.max(0, isBeforeAnniversary ? yearDifference - 1 : yearDifference);
 }

@@ -1,15 +1,13 @@
-import {pipeline} from 'node:stream';
 import {crc32} from 'node:zlib';
 import {CITIES, normalizeRegionName} from '@viewing-notes/domain/geography/districts';
 import type {DealType} from '@viewing-notes/domain/notes/note-enums';
-import {parse} from 'csv-parse';
 import mapValues from 'lodash/mapValues.js';
-import noop from 'lodash/noop.js';
+import max from 'lodash/max.js';
 import {openPromise, type Entry, type ZipFile} from 'yauzl';
 import {COLUMN_NAMES, type RegistryRow} from './registry-row.ts';
 
 const MANIFEST_FILE_NAME = 'manifest.csv';
-const MAX_ROW_BYTE_LENGTH = 100_000;
+const MAX_LINE_LENGTH = 100_000;
 
 /** The other members hold presale contracts (`_b`) and the parcels of each transaction. */
 const MEMBER_PATTERNS: [DealType, RegExp][] = [
@@ -31,6 +29,13 @@ export async function* readPriceArchive(archivePath: string): AsyncGenerator<Reg
   } finally {
     zipFile?.close();
   }
+}
+
+/** Returns when the ministry generated the archive, in epoch milliseconds. File names do not sort by date. */
+export async function readPublicationTime(archivePath: string): Promise<number> {
+  const zipFile = await openPromise(archivePath);
+  const entries = await Array.fromAsync(zipFile.eachEntry());
+  return max(entries.map((entry) => entry.getLastModDate().getTime())) ?? 0;
 }
 
 async function* readRows(zipFile: ZipFile): AsyncGenerator<RegistryRow> {
@@ -77,23 +82,16 @@ async function* readCsvMember<Fields extends object>(
   entry: Entry,
   columnNames: Fields,
 ): AsyncGenerator<Fields | null> {
-  // The registry quotes nothing, so a quotation mark in a remark is ordinary text.
-  const parser = parse({
-    bom: true,
-    quote: false,
-    record_delimiter: ['\r\n', '\n'],
-    relax_column_count: true,
-    skip_empty_lines: true,
-    max_record_size: MAX_ROW_BYTE_LENGTH,
-  });
-  // pipeline destroys the parser with any error, which the loop then throws.
-  const rows: AsyncIterable<string[]> = pipeline(readVerifiedChunks(zipFile, entry), parser, noop);
   let selectFields: ((values: string[]) => Fields | null) | undefined;
-  for await (const values of rows) {
-    if (selectFields === undefined) {
-      selectFields = createFieldSelector(entry.fileName, values, columnNames);
-    } else {
-      yield selectFields(values);
+  for await (const lines of readLines(zipFile, entry)) {
+    for (const line of lines.filter((text) => text !== '')) {
+      // The registry quotes nothing, so a quotation mark in a remark is ordinary text.
+      const values = line.split(',');
+      if (selectFields === undefined) {
+        selectFields = createFieldSelector(entry.fileName, values, columnNames);
+      } else {
+        yield selectFields(values);
+      }
     }
   }
 }
@@ -108,21 +106,27 @@ function createFieldSelector<Fields extends object>(
     throw new Error(`${fileName} lacks the column ${missingNames.join(', ')}`);
   }
   const columnIndexes = mapValues(columnNames as Record<string, string>, (name) => header.indexOf(name));
-  // PostgreSQL rejects U+0000 in text.
   return (values) =>
-    values.length === header.length
-      ? (mapValues(columnIndexes, (index) => values[index]?.replaceAll('\0', '').trim()) as Fields)
-      : null;
+    values.length === header.length ? (mapValues(columnIndexes, (index) => values[index]?.trim()) as Fields) : null;
 }
 
-/** yauzl checks a member's size but not its checksum. */
-async function* readVerifiedChunks(zipFile: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
+/** Yields the complete lines of each chunk, and verifies the member's checksum, which yauzl does not. */
+async function* readLines(zipFile: ZipFile, entry: Entry): AsyncGenerator<string[]> {
+  const decoder = new TextDecoder();
   let checksum = 0;
+  let partialLine = '';
   for await (const chunk of await zipFile.openReadStreamPromise(entry)) {
     checksum = crc32(chunk, checksum);
-    yield chunk;
+    // PostgreSQL rejects U+0000 in text.
+    const lines = `${partialLine}${decoder.decode(chunk, {stream: true})}`.replaceAll('\0', '').split(/\r?\n/);
+    partialLine = lines.pop() ?? '';
+    if (partialLine.length > MAX_LINE_LENGTH) {
+      throw new Error(`${entry.fileName} has a line of more than ${MAX_LINE_LENGTH} characters`);
+    }
+    yield lines;
   }
   if (checksum !== entry.crc32) {
     throw new Error(`${entry.fileName} has CRC-32 ${checksum}; expected ${entry.crc32}`);
   }
+  yield [partialLine];
 }

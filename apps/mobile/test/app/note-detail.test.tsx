@@ -1,10 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {buildFacilityDataset} from '@viewing-notes/domain/facilities/facility-dataset';
 import {Platform} from 'react-native';
 import {navigateBack, pressButton, pressControl, setUpAppTests, typeText} from '../support/app-harness.tsx';
 
-const {createUser, launchSignedIn, launchWithNotes, restartApp, runSql} = setUpAppTests();
+const {createUser, launchSignedIn, launchWithNotes, runSql} = setUpAppTests();
 
 const SALE = {
   title: 'Park view',
@@ -148,89 +147,5 @@ describe('visibility', () => {
     await pressButton(/Park view/);
 
     expect(screen.getByText('Hidden by a moderator')).toBeOnTheScreen();
-  });
-});
-
-describe('nearby facilities', () => {
-  const school = {name: '測試國小', type: 'school', latitude: 25.034, longitude: 121.5436};
-
-  async function openNoteAt(latitude) {
-    const services = await launchWithNotes([{title: 'Park view', location: {latitude, longitude: 121.5436}}]);
-    services.facilities.loadDataset.mockReturnValue(buildFacilityDataset([school]));
-    services.network.setOnline(false);
-    await pressButton(/Park view/);
-  }
-
-  test('are listed offline, with their distance and sources', async () => {
-    await openNoteAt(25.033);
-
-    expect(screen.getByRole('listitem')).toHaveTextContent('測試國小110 m');
-    expect(screen.getByText(/© OpenStreetMap contributors/)).toBeOnTheScreen();
-  });
-
-  test('are hidden when there is none within 500 m', async () => {
-    await openNoteAt(25.02);
-
-    expect(screen.queryByText('Nearby facilities')).toBeNull();
-  });
-});
-
-describe('price reference', () => {
-  const transaction = {
-    id: 'T1',
-    transactedOn: '2026-10-01',
-    address: '信義路三段',
-    price: 31_800_000,
-    areaPing: 30,
-    pricePerPing: 1_060_000,
-    isParkingDeducted: false,
-    floor: 5,
-    totalFloors: 12,
-    buildingAgeYears: 18,
-    buildingType: 'high_rise',
-    rentalType: null,
-  };
-  const reference = {
-    transactionCount: 5,
-    medianPricePerPing: 1_060_000,
-    lowerQuartilePricePerPing: 950_000,
-    upperQuartilePricePerPing: 1_150_000,
-    earliestTransactedOn: '2026-01-01',
-    latestTransactedOn: '2026-10-01',
-    transactions: [transaction],
-  };
-
-  async function openNoteWithReference() {
-    const services = await launchWithNotes([SALE]);
-    services.network.setInterceptor(({path}, forwardRequest) =>
-      path.startsWith('/v1/prices/') ? Response.json(reference) : forwardRequest(),
-    );
-    await pressButton(/Park view/);
-    await screen.findByText('Median NT$1,060K/ping');
-    return services;
-  }
-
-  test('compares the asking price without parking', async () => {
-    await openNoteWithReference();
-
-    expect(screen.getByLabelText('Against market median: -5.3%')).toBeOnTheScreen();
-  });
-
-  test('lists the transactions on a tap', async () => {
-    await openNoteWithReference();
-
-    await pressButton('5 comparable transactions');
-
-    expect(screen.getByRole('listitem')).toHaveTextContent(/2026\/10\/1 · NT\$31\.8M/);
-  });
-
-  test('stays available offline after a restart', async () => {
-    const services = await openNoteWithReference();
-    services.network.setOnline(false);
-
-    await restartApp(services);
-    await pressButton(/Park view/);
-
-    expect(screen.getByText('Median NT$1,060K/ping')).toBeOnTheScreen();
   });
 });

@@ -4,7 +4,7 @@ import {formatPricePerPing} from '@viewing-notes/domain/format/format-price';
 import {calculatePricePerPingWithoutParking} from '@viewing-notes/domain/notes/costs';
 import {calculateMedianDifference} from '@viewing-notes/domain/notes/median-difference';
 import type {HomeDescription} from '@viewing-notes/domain/notes/note-content';
-import {calculateComparablePricePerPing} from '@viewing-notes/domain/prices/price-basis';
+import {calculateComparablePricePerPing, getParkingBasis} from '@viewing-notes/domain/prices/price-basis';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../../i18n/use-language.ts';
@@ -41,8 +41,7 @@ export function PriceReferenceCard({home}: {home: HomeDescription}): ReactElemen
   }
 
   const askingValue = calculateComparablePricePerPing(home);
-  const askingKey =
-    calculatePricePerPingWithoutParking(home) === null ? 'prices.asking' : 'prices.askingWithoutParking';
+  const askingKey = `prices.${getAskingLabelKey(home)}` as const;
   return (
     <Card
       title={t('prices.title')}
@@ -76,4 +75,11 @@ export function PriceReferenceCard({home}: {home: HomeDescription}): ReactElemen
       )}
     </Card>
   );
+}
+
+function getAskingLabelKey(home: HomeDescription): 'asking' | 'askingWithParking' | 'askingWithoutParking' {
+  if (home.dealType === 'buy' && getParkingBasis(home) === 'included') {
+    return 'askingWithParking';
+  }
+  return calculatePricePerPingWithoutParking(home) === null ? 'asking' : 'askingWithoutParking';
 }

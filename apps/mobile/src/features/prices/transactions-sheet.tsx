@@ -23,11 +23,14 @@ export function TransactionsSheet({reference, dealType, onClose}: TransactionsSh
   return (
     <BottomSheet title={t('prices.transactions', {transactionCount: reference.transactionCount})} onClose={onClose}>
       <Text variant="caption" color="textSecondary">
-        {t('prices.credit')}
+        {t('prices.method')}
       </Text>
       {reference.transactions.map((transaction) => (
         <TransactionRow key={transaction.id} transaction={transaction} dealType={dealType} />
       ))}
+      <Text variant="caption" color="textSecondary">
+        {t('prices.credit')}
+      </Text>
     </BottomSheet>
   );
 }
@@ -42,27 +45,40 @@ function TransactionRow({
   const {t} = useTranslation(['noteDetail', 'note']);
   const language = useLanguage();
   const styles = useStyles();
-  const {buildingAgeYears, buildingType, rentalType} = transaction;
+  const {areaPing, parkingAreaPing, buildingAgeYears, buildingType, rentalType} = transaction;
+  const areaText =
+    parkingAreaPing === null
+      ? formatArea(areaPing, language)
+      : t('prices.areaWithParking', {
+          homeArea: formatArea(areaPing - parkingAreaPing, language),
+          parkingArea: formatArea(parkingAreaPing, language),
+        });
   return (
     <View accessible role="listitem" style={styles.transaction}>
       <View style={styles.heading}>
         <Text variant="label" style={styles.address}>
           {transaction.address}
         </Text>
-        <Text variant="label" color="price">
-          {formatPricePerPing(transaction.pricePerPing, dealType, language)}
-        </Text>
+        <View style={styles.unitPrice}>
+          <Text variant="label" color="price">
+            {formatPricePerPing(transaction.pricePerPing, dealType, language)}
+          </Text>
+          {transaction.hasParking && (
+            <Text variant="caption" color="textSecondary">
+              {t(transaction.isParkingDeducted ? 'prices.parkingDeducted' : 'prices.parkingIncluded')}
+            </Text>
+          )}
+        </View>
       </View>
       <Text variant="caption" color="textSecondary">
         {joinFacts([
           formatDate(transaction.transactedOn),
           formatPrice(transaction.price, dealType, language),
-          formatArea(transaction.areaPing, language),
+          areaText,
           formatFloors(transaction, language),
           buildingAgeYears !== null && t('buildingAge', {buildingAgeYears}),
           buildingType !== null && t(`note:buildingType.${buildingType}`),
           rentalType !== null && t(`note:rentalType.${rentalType}`),
-          transaction.isParkingDeducted && t('prices.parkingDeducted'),
         ])}
       </Text>
     </View>
@@ -73,4 +89,5 @@ const useStyles = createThemedStyles((colors) => ({
   transaction: {gap: spacing.xs, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border},
   heading: {flexDirection: 'row', gap: spacing.sm},
   address: {flex: 1},
+  unitPrice: {alignItems: 'flex-end'},
 }));

@@ -3,6 +3,7 @@ import {defineMessages} from '../define-messages.ts';
 export const noteDetail = defineMessages({
   en: {
     buildingAge: '{{buildingAgeYears}} yr old',
+    viewedOn: 'Viewed {{date}}',
     noStatus: 'No status',
     deletion: {
       title: 'Delete this note?',
@@ -11,8 +12,6 @@ export const noteDetail = defineMessages({
     photos: {
       position: 'Photo {{position}} of {{photoCount}}',
       uploadFailure: "Photo {{position}} wasn't uploaded. {{reason}}",
-      zoomIn: 'Zoom in',
-      zoomOut: 'Zoom out',
     },
     details: {title: 'Home details', openMap: 'Open in Maps', complexNotes: 'Other notes on this complex'},
     privateDetails: {title: 'Private details', call: 'Call {{phoneNumber}}'},
@@ -32,9 +31,13 @@ export const noteDetail = defineMessages({
       title: 'Registered prices',
       asking: 'This home {{price}}',
       askingWithoutParking: 'This home {{price}} (parking deducted)',
+      askingWithParking: 'This home {{price}} (parking included)',
       median: 'Median {{price}}',
       quartiles: 'Middle half',
       parkingDeducted: 'Parking deducted',
+      parkingIncluded: 'Parking included',
+      areaWithParking: '{{homeArea}} + {{parkingArea}} parking',
+      method: 'Most similar first. More similar homes count more in the median.',
       transactions: '{{transactionCount}} comparable transactions',
       credit: 'Source: Ministry of the Interior, actual price registration (Open Government Data License 1.0)',
     },
@@ -53,16 +56,15 @@ export const noteDetail = defineMessages({
   },
   'zh-TW': {
     buildingAge: '屋齡{{buildingAgeYears}}年',
+    viewedOn: '{{date}} 看屋',
     noStatus: '未設定',
     deletion: {title: '要刪除這則筆記嗎？', message: '照片、讚和留言也會一併刪除，且無法復原。'},
     photos: {
       position: '第 {{position}} 張照片，共 {{photoCount}} 張',
       uploadFailure: '第 {{position}} 張照片上傳失敗：{{reason}}',
-      zoomIn: '放大',
-      zoomOut: '縮小',
     },
     details: {title: '物件資料', openMap: '在地圖中開啟', complexNotes: '這個社區的其他筆記'},
-    privateDetails: {title: '私人資訊', call: '撥打 {{phoneNumber}}'},
+    privateDetails: {title: '私人資料', call: '撥打 {{phoneNumber}}'},
     costs: {
       title: '實際花費',
       electricityPrice: '{{price}}元',
@@ -79,9 +81,13 @@ export const noteDetail = defineMessages({
       title: '實價登錄行情',
       asking: '這間 {{price}}',
       askingWithoutParking: '這間 {{price}}（已扣車位）',
+      askingWithParking: '這間 {{price}}（含車位）',
       median: '中位數 {{price}}',
       quartiles: '半數成交落在',
       parkingDeducted: '已扣車位',
+      parkingIncluded: '含車位',
+      areaWithParking: '{{homeArea}}＋車位{{parkingArea}}',
+      method: '依相似度排序，越相似的成交在中位數中占比越高。',
       transactions: '{{transactionCount}} 筆相似成交',
       credit: '資料來源：內政部實價登錄（政府資料開放授權條款第 1 版）',
     },

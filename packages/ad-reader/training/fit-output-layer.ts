@@ -12,8 +12,6 @@ import {computeWhiteningMatrix} from './whitening.ts';
 export interface FitOptions {
   epochCount: number;
   learningRate: number;
-  /** Pulls the parameters toward the stock layer's, which has seen far more fonts and backgrounds. */
-  weightDecay: number;
   random: SeededRandom;
   onEpochEnd(epochIndex: number, meanLoss: number): void;
 }
@@ -68,11 +66,8 @@ async function initializeParameters(
   return parameters;
 }
 
-/** Returns a function that applies one AdamW step to `values` in place. */
-function createOptimizer(
-  values: Float32Array,
-  weightDecay: number,
-): (gradient: Float32Array, learningRate: number) => void {
+/** Returns a function that applies one Adam step to `values` in place. */
+function createOptimizer(values: Float32Array): (gradient: Float32Array, learningRate: number) => void {
   const {firstMomentDecay, secondMomentDecay, epsilon} = ADAM;
   const firstMoments = new Float64Array(values.length);
   const secondMoments = new Float64Array(values.length);
@@ -84,7 +79,7 @@ function createOptimizer(
       firstMoments[index]! += (1 - firstMomentDecay) * (gradient[index]! - firstMoments[index]!);
       secondMoments[index]! += (1 - secondMomentDecay) * (gradient[index]! ** 2 - secondMoments[index]!);
       const direction = firstMoments[index]! / (Math.sqrt(secondMoments[index]! * secondMomentCorrection) + epsilon);
-      values[index]! -= learningRate * (direction + weightDecay * values[index]!);
+      values[index]! -= learningRate * direction;
     }
   };
 }
@@ -98,7 +93,7 @@ export async function fitOutputLayer(
   stockLayer: OutputLayer,
   options: FitOptions,
 ): Promise<Float32Array> {
-  const {epochCount, learningRate, weightDecay, random, onEpochEnd} = options;
+  const {epochCount, learningRate, random, onEpochEnd} = options;
   const operations = await createMatrixOperations();
   const {multiplyMatrices, multiplyTransposed, computeProbabilities} = operations;
   const initialParameters = await initializeParameters(samples, stockLayer, operations);
@@ -110,7 +105,7 @@ export async function fitOutputLayer(
   const whitening = {data: computeWhiteningMatrix(secondMoments, ROW_LENGTH), dims: [ROW_LENGTH, ROW_LENGTH]};
 
   const offsets = new Float32Array(initialParameters.length);
-  const applyGradient = createOptimizer(offsets, weightDecay);
+  const applyGradient = createOptimizer(offsets);
 
   async function computeParameters(): Promise<FloatTensor> {
     const {data} = await multiplyMatrices(whitening, {data: offsets, dims: PARAMETER_DIMS});

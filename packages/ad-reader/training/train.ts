@@ -40,7 +40,6 @@ for (const seeds of chunk(range(1, SHARD_COUNT + 1), WORKER_COUNT)) {
 const parameters = await fitOutputLayer(shards.flat(), await readStockOutputLayer(), {
   epochCount: 4,
   learningRate: 0.007,
-  weightDecay: 0,
   random: createSeededRandom(0),
   onEpochEnd: (epochIndex, meanLoss) => console.log(`Epoch ${epochIndex + 1}: mean loss ${meanLoss.toFixed(4)}`),
 });

@@ -1,6 +1,7 @@
 // Generates requests from each route's OpenAPI description, so that a new route is covered without a change here.
 import {randomUUID} from 'node:crypto';
 import {errorResponseSchema} from '@viewing-notes/domain/api/errors';
+import {noteContentSchema} from '@viewing-notes/domain/notes/note-content';
 import * as fc from 'fast-check';
 import mapValues from 'lodash/mapValues.js';
 import {afterAll, expect, test} from 'vitest';
@@ -174,3 +175,17 @@ test.for(operationsWithInput.map((operation) => [operation.route, operation]))(
     await fc.assert(property, PROPERTY_OPTIONS);
   },
 );
+
+test('stores and returns any content that the note schema accepts', async () => {
+  const owner = await server.signIn();
+  const {requestBody} = operationsWithInput.find(({route}) => route === 'PUT /v1/notes/:noteId');
+  const validContent = createObjectArbitrary(requestBody.content['application/json'].schema, {photoId: randomUUID()})
+    // JSON has no negative zero, so the expected value is taken after a round trip too.
+    .map((body) => noteContentSchema.safeParse(JSON.parse(JSON.stringify(body))).data)
+    .filter((content) => content !== undefined);
+
+  const property = fc.property(validContent, async (content) => {
+    expect(await owner.createNote(content)).toMatchObject(content);
+  });
+  await fc.assert(property, PROPERTY_OPTIONS);
+});

@@ -8,20 +8,26 @@ export function createNetworkService(apiBaseUrl: string): NetworkService {
   const listeners = new Set<() => void>();
   let isOnline = true;
 
+  function setOnline(newIsOnline: boolean): void {
+    if (newIsOnline !== isOnline) {
+      isOnline = newIsOnline;
+      listeners.forEach((listener) => listener());
+    }
+  }
+
   NetInfo.configure({
     reachabilityUrl: `${apiBaseUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.status < MIN_SERVER_ERROR_STATUS,
+    // Despite useNativeReachability, Android's events carry the result of the system's own probe. When that one fails
+    // and this one keeps succeeding, NetInfo sends no further event.
+    async reachabilityTest(response) {
+      setOnline(response.status < MIN_SERVER_ERROR_STATUS);
+      return isOnline;
+    },
     useNativeReachability: false,
   });
-  NetInfo.addEventListener((state) => {
-    const wasOnline = isOnline;
-    // Both fields are null until they have been determined.
-    isOnline = state.isConnected !== false && state.isInternetReachable !== false;
-    if (isOnline !== wasOnline) {
-      listeners.forEach((listener) => listener());
-    }
-  });
+  // Both fields are null until they have been determined.
+  NetInfo.addEventListener((state) => setOnline(state.isConnected !== false && state.isInternetReachable !== false));
   // iOS delivers no connectivity events to a suspended app.
   AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {

@@ -41,3 +41,13 @@ test('notifies a subscriber only when isOnline changes', () => {
 
   expect(onChange).toHaveBeenCalledTimes(1);
 });
+
+test('is online when the API answers on a network that Android has not validated', async () => {
+  const network = createNetworkService(API_BASE_URL);
+  const [{reachabilityTest}] = NetInfo.configure.mock.lastCall;
+  emitState({isConnected: true, isInternetReachable: false});
+
+  await reachabilityTest({status: 200});
+
+  expect(network.isOnline()).toBe(true);
+});

@@ -15,6 +15,8 @@ const OPTIONS_BY_PURPOSE: Record<ImagePickerRequest['purpose'], OptionsCommon> =
   ad: {...COMMON_OPTIONS, maxWidth: 3072, maxHeight: 16384, quality: 0.9},
 };
 
+const ANDROID_TEMPORARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+
 function getPickedImageDirectory(): Directory {
   return new Directory(Paths.cache, 'picked-images');
 }
@@ -27,6 +29,14 @@ async function moveToPickedImages(uri: string): Promise<string> {
   createDirectory(directory);
   await source.move(destination, {overwrite: true});
   return destination.uri;
+}
+
+/** On Android the library also leaves an unreported copy of each original, at full size and with its GPS tags. */
+function deleteOriginalCopies(): void {
+  Paths.cache
+    .list()
+    .filter(({name}) => name.startsWith(ANDROID_TEMPORARY_FILE_PREFIX))
+    .forEach(deleteIfExists);
 }
 
 async function pickImages({source, maxCount, purpose}: ImagePickerRequest): Promise<ImagePickerResult> {
@@ -50,12 +60,13 @@ async function pickImages({source, maxCount, purpose}: ImagePickerRequest): Prom
   }
   const uris = (response.assets ?? []).flatMap((asset) => asset.uri ?? []);
   const movedUris = await Promise.all(uris.map(moveToPickedImages));
-  // Android's fallback document picker ignores selectionLimit.
-  return {status: 'picked', uris: movedUris.slice(0, maxCount)};
+  deleteOriginalCopies();
+  return {status: 'picked', uris: movedUris};
 }
 
 export function deletePickedImages(): void {
   deleteIfExists(getPickedImageDirectory());
+  deleteOriginalCopies();
 }
 
 export function createImagePickerService(): ImagePickerService {

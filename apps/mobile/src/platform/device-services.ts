@@ -32,6 +32,7 @@ export type ImagePickerResult =
   {status: 'picked'; uris: string[]} | {status: 'cancelled'} | {status: 'denied'} | {status: 'unavailable'};
 
 export interface ImagePickerService {
+  /** Rejects when a picked image cannot be read, as with an iCloud photo while the phone is offline. */
   pickImages(request: ImagePickerRequest): Promise<ImagePickerResult>;
 }
 

@@ -16,6 +16,9 @@ export class Directory {
   get exists() {
     return fs.existsSync(fileURLToPath(this.uri));
   }
+  get name() {
+    return path.basename(fileURLToPath(this.uri));
+  }
   create({intermediates}) {
     fs.mkdirSync(fileURLToPath(this.uri), {recursive: intermediates});
   }

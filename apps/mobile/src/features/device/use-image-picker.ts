@@ -1,15 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import type {ImagePickerRequest} from '../../platform/device-services.ts';
+import type {ImagePickerRequest, ImagePickerResult} from '../../platform/device-services.ts';
 import {usePlatform} from '../../platform/platform-context.ts';
 import {usePermissionExplanation} from './use-permission-explanation.ts';
 
 /** Returns a function that resolves with the picked files' URIs, or with none after telling the user why. */
 export function useImagePicker(): (request: ImagePickerRequest) => Promise<string[]> {
   const {t} = useTranslation('errors');
-  const {imagePicker, toasts} = usePlatform();
+  const {crashReports, imagePicker, toasts} = usePlatform();
   const explainPermission = usePermissionExplanation();
   return async (request) => {
-    const result = await imagePicker.pickImages(request);
+    const result = await imagePicker.pickImages(request).catch((error): ImagePickerResult => {
+      crashReports.reportError(error);
+      return {status: 'unavailable'};
+    });
     if (result.status === 'denied') {
       await explainPermission(request.source);
     }

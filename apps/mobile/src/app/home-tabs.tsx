@@ -12,10 +12,12 @@ import {MyNotesScreen} from '../features/my-notes/my-notes-screen.tsx';
 import type {HomeTabParams} from '../features/navigation/routes.ts';
 import {ProfileScreen} from '../features/profile/profile-screen.tsx';
 import {SavedScreen} from '../features/saved/saved-screen.tsx';
+import {Text} from '../ui/text.tsx';
 import {useColors} from '../ui/theme.ts';
-import {typography} from '../ui/tokens.ts';
 
 const TAB_BAR_HEIGHT = 58;
+/** A larger label does not fit in TAB_BAR_HEIGHT. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
@@ -28,7 +30,12 @@ export function HomeTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelStyle: typography.badge,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabel: ({color, children}) => (
+          <Text variant="badge" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} numberOfLines={1} style={{color}}>
+            {children}
+          </Text>
+        ),
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       }}
     >

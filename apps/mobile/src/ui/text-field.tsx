@@ -1,5 +1,13 @@
-import {useState, type ComponentRef, type ReactElement, type Ref} from 'react';
-import {TextInput, View, type StyleProp, type TextInputProps, type ViewStyle} from 'react-native';
+import {useEffect, useState, type ComponentRef, type ReactElement, type Ref} from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 import {Text} from './text.tsx';
 import {createThemedStyles, useColors} from './theme.ts';
 import {MIN_TOUCH_SIZE, radius, spacing, typography} from './tokens.ts';
@@ -53,6 +61,13 @@ export function TextField(props: TextFieldProps): ReactElement {
 }
 
 export function FieldMessage({hint, error}: Pick<TextFieldProps, 'hint' | 'error'>): ReactElement | null {
+  useEffect(() => {
+    // iOS ignores aria-live.
+    if (error !== undefined && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+
   if (error !== undefined) {
     return (
       <Text variant="caption" color="danger" role="alert" aria-live="polite">

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import {buildDatabaseConnectionConfig} from '../src/settings/database-connection.ts';
+import {DEFAULT_DATABASE_URL} from '../src/settings/default-database-url.ts';
 
-const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/viewing_notes';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 

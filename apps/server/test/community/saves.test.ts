@@ -106,7 +106,7 @@ test('an edit of a removed save does not overwrite a later save', async () => {
 });
 
 test('a replayed removal leaves a later save', async () => {
-  const removalUrl = `/v1/notes/${note.id}/save?mutationId=${randomUUID()}`;
+  const removalUrl = `/v1/notes/${note.id}/save?baseRevision=1&mutationId=${randomUUID()}`;
   await reader.saveNote(note.id);
   await reader.fetchBody('DELETE', removalUrl);
   await reader.saveNote(note.id, {memo: 'Later'});
@@ -114,4 +114,13 @@ test('a replayed removal leaves a later save', async () => {
   await reader.fetchBody('DELETE', removalUrl);
 
   expect(await reader.listSaves()).toMatchObject([{memo: 'Later'}]);
+});
+
+test('a stale removal does not erase a newer memo', async () => {
+  await reader.saveNote(note.id);
+  await putSave({baseRevision: 1, memo: 'Newer'});
+
+  const response = await reader.request('DELETE', `/v1/notes/${note.id}/save?baseRevision=1`);
+
+  expect(response).toMatchObject({status: 409, body: {save: {memo: 'Newer', revision: 2}}});
 });

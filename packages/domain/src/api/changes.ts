@@ -5,7 +5,8 @@ import {cursorSchema} from './pagination.ts';
 import {saveSchema} from './saves.ts';
 import {userSchema} from './users.ts';
 
-export const CHANGE_PAGE_SIZE = 200;
+/** The phone validates and stores a page in one synchronous step, so a larger page would stall its UI. */
+export const CHANGE_PAGE_SIZE = 50;
 
 /** The current state of one changed record. A null `note` or `save` is a tombstone. */
 export const changeSchema = z.discriminatedUnion('type', [

@@ -20,11 +20,17 @@ export const saveSchema = z.object({
 /** Body of PUT /v1/notes/:noteId/save. */
 export const saveWriteSchema = z.object({...mutationShape, memo: memoSchema.default('')});
 
-/** Query of DELETE /v1/notes/:noteId/save. With `mutationId`, a replay cannot remove a later save. */
-export const saveRemovalSchema = z.object({mutationId: idSchema.optional()});
+/** Query of DELETE /v1/notes/:noteId/save. */
+export const saveRemovalSchema = z.object({
+  /** With it, a replay cannot remove a later save. */
+  mutationId: idSchema.optional(),
+  /** With it, a stale device gets 409 and cannot remove a memo that it has not seen. */
+  baseRevision: z.coerce.number().pipe(revisionSchema).optional(),
+});
 
 /** The 409 response of a save write. `save` is null when another device removed the save. */
 export const saveConflictSchema = errorResponseSchema.extend({save: saveSchema.nullable()});
 
 export type Save = z.infer<typeof saveSchema>;
+export type SaveRemoval = z.infer<typeof saveRemovalSchema>;
 export type SaveWrite = z.infer<typeof saveWriteSchema>;

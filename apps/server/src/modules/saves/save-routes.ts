@@ -34,11 +34,11 @@ export function registerSaveRoutes(app: App, {database}: Services): void {
         summary: 'Remove a save',
         params: noteParamsSchema,
         querystring: saveRemovalSchema,
-        response: NO_CONTENT_RESPONSE,
+        response: {...NO_CONTENT_RESPONSE, 409: saveConflictSchema},
       },
     },
     async ({userId, params: {noteId}, query}, reply) => {
-      await removeSave(database, {userId, noteId}, query.mutationId);
+      await removeSave(database, {userId, noteId}, query);
       return reply.code(204).send(null);
     },
   );

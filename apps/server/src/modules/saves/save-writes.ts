@@ -1,4 +1,4 @@
-import type {Save, SaveWrite} from '@viewing-notes/domain/api/saves';
+import type {Save, SaveRemoval, SaveWrite} from '@viewing-notes/domain/api/saves';
 import type {Database, DatabaseTransaction} from '../../database/connection.ts';
 import {HttpError} from '../../http/http-error.ts';
 import {type NoteRequest, requireReadAccess} from '../notes/note-access.ts';
@@ -22,10 +22,7 @@ export function writeSave(
     }
 
     if (await recordMutation(transaction, request, mutationId)) {
-      const revision = save?.revision ?? 0;
-      if (baseRevision !== revision) {
-        throw createConflictError(save, `baseRevision ${baseRevision} differs from revision ${revision}`);
-      }
+      requireRevision(save, baseRevision);
       await upsertSave(transaction, request, memo);
       save = await findSave(transaction, request);
     }
@@ -36,14 +33,32 @@ export function writeSave(
   });
 }
 
-export function removeSave(database: Database, request: NoteRequest, mutationId: string | undefined): Promise<void> {
+export function removeSave(
+  database: Database,
+  request: NoteRequest,
+  {mutationId, baseRevision}: SaveRemoval,
+): Promise<void> {
   const {userId, noteId} = request;
   return runUserTransaction(database, userId, async (transaction) => {
-    const isNoteStored = await lockNote(transaction, noteId);
-    if (isNoteStored && (mutationId === undefined || (await recordMutation(transaction, request, mutationId)))) {
-      await transaction.deleteFrom('saves').where('userId', '=', userId).where('noteId', '=', noteId).execute();
+    if (!(await lockNote(transaction, noteId))) {
+      return;
     }
+    if (mutationId !== undefined && !(await recordMutation(transaction, request, mutationId))) {
+      return;
+    }
+    const save = await findSave(transaction, request);
+    if (save && baseRevision !== undefined) {
+      requireRevision(save, baseRevision);
+    }
+    await transaction.deleteFrom('saves').where('userId', '=', userId).where('noteId', '=', noteId).execute();
   });
+}
+
+function requireRevision(save: Save | null, baseRevision: number): void {
+  const revision = save?.revision ?? 0;
+  if (baseRevision !== revision) {
+    throw createConflictError(save, `baseRevision ${baseRevision} differs from revision ${revision}`);
+  }
 }
 
 async function upsertSave(

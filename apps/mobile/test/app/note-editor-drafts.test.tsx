@@ -92,6 +92,27 @@ describe('a new note', () => {
     expect(await findDraft('Half done')).toBeOnTheScreen();
   });
 
+  test('replaces the default viewing date of an earlier day', async () => {
+    await typeText('Title', 'Half done');
+    await pressButton('Cancel');
+    connection.execute("UPDATE drafts SET draft_json = json_set(draft_json, '$.values.viewedOn', '2020-01-05')");
+
+    await pressButton(/^Draft/);
+
+    expect(await screen.findByRole('button', {name: 'Notes and date'})).not.toHaveTextContent(/2020/);
+  });
+
+  test('keeps a chosen viewing date', async () => {
+    await pressButton('Notes and date');
+    await pressButton('Viewing date');
+    await fireEvent(screen.getByTestId('date-picker'), 'select', '2020-01-05');
+    await pressButton('Cancel');
+
+    await pressButton(/^Draft/);
+
+    expect(await screen.findByRole('button', {name: 'Notes and date'})).toHaveTextContent(/2020\/1\/5/);
+  });
+
   test('is stored as soon as the app goes to the background', async () => {
     await typeText('Title', 'Half done');
 

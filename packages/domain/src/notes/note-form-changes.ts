@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty.js';
 import {isDistrictOfCity} from '../geography/districts.ts';
 import type {Language} from '../language.ts';
 import {LISTING_FIELD_NAMES, type ListingFields} from '../listing/listing-fields.ts';
@@ -6,6 +7,7 @@ import {parsePrice} from '../text/parse-number.ts';
 import type {DealType} from './note-enums.ts';
 import {formatNumberField, isNumberFieldPath} from './note-form-numbers.ts';
 import type {AdSource, NoteFormValues} from './note-form-values.ts';
+import {SCORE_FIELDS} from './scores.ts';
 
 export type Region = Pick<NoteFormValues, 'city' | 'district'>;
 
@@ -35,6 +37,16 @@ export function fillEmptyRegion(current: Region, candidate: Region): Region {
 
 export function isEmptyFormValue(value: unknown): boolean {
   return value === null || (typeof value === 'string' && value.trim() === '');
+}
+
+/** A draft can precede its viewing, so its default date follows `today` until it records an observation. */
+export function refreshDefaultViewingDate(values: NoteFormValues, today: string): NoteFormValues {
+  const hasObservation =
+    SCORE_FIELDS.some((field) => values[field] !== null) ||
+    values.photos.some(({isAdImage}) => !isAdImage) ||
+    !isEmptyFormValue(values.notes) ||
+    !isEmpty(values.privateDetails.checklistAnswers);
+  return values.isViewingDateChosen || hasObservation ? values : {...values, viewedOn: today};
 }
 
 /** Fills the empty fields from an ad and records them in `importedFields`. An empty title receives a suggestion. */

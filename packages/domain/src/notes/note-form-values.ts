@@ -52,4 +52,6 @@ export interface NoteFormValues {
   importedFields: Partial<Record<ListingFieldName, AdSource>>;
   /** False while `dealType` is the default of a new note, which an ad may replace. */
   isDealTypeChosen: boolean;
+  /** False while `viewedOn` is the default of a new note, which a later day may replace. */
+  isViewingDateChosen: boolean;
 }

@@ -26,6 +26,7 @@ export function createEmptyNoteFormValues(
     scoreBuild: null,
     scoreSurroundings: null,
     isDealTypeChosen: false,
+    isViewingDateChosen: false,
     ...defaults,
   };
 }
@@ -69,6 +70,7 @@ export function toNoteFormValues(content: NoteContent): NoteFormValues {
     visibility: null,
     importedFields: {},
     isDealTypeChosen: true,
+    isViewingDateChosen: true,
   };
 }
 

@@ -1,7 +1,12 @@
 import * as fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {LISTING_FIELD_NAMES} from '../../src/listing/listing-fields.ts';
-import {addPriceUnit, applyListingFields, fillEmptyRegion} from '../../src/notes/note-form-changes.ts';
+import {
+  addPriceUnit,
+  applyListingFields,
+  fillEmptyRegion,
+  refreshDefaultViewingDate,
+} from '../../src/notes/note-form-changes.ts';
 import {createEmptyNoteFormValues} from '../../src/notes/note-form.ts';
 import {parsePrice} from '../../src/text/parse-number.ts';
 
@@ -114,5 +119,25 @@ describe('applyListingFields', () => {
     applySaleAd({});
 
     expect(EMPTY_VALUES.importedFields).toEqual({});
+  });
+});
+
+describe('refreshDefaultViewingDate', () => {
+  const draft = createEmptyNoteFormValues({dealType: 'rent', viewedOn: '2027-01-05', visibility: 'private'});
+
+  test('moves the date of an imported ad to today', () => {
+    const values = {...draft, price: '18,000', photos: [{id: 'ad', isAdImage: true}]};
+
+    expect(refreshDefaultViewingDate(values, '2027-01-06').viewedOn).toBe('2027-01-06');
+  });
+
+  test.each([
+    ['a chosen date', {isViewingDateChosen: true}],
+    ['a score', {scoreBuild: 3}],
+    ['an own photo', {photos: [{id: 'photo', isAdImage: false}]}],
+    ['notes', {notes: 'Dark kitchen'}],
+    ['a checklist answer', {privateDetails: {...draft.privateDetails, checklistAnswers: {daylight: 'ok'}}}],
+  ])('keeps the date of a draft with %s', (_description, changes) => {
+    expect(refreshDefaultViewingDate({...draft, ...changes}, '2027-01-06').viewedOn).toBe('2027-01-05');
   });
 });

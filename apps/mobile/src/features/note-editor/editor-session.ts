@@ -1,6 +1,7 @@
 import {getTaiwanDate} from '@viewing-notes/domain/format/format-date';
 import type {NoteContent} from '@viewing-notes/domain/notes/note-content';
 import {createEmptyNoteFormValues, toNoteFormValues} from '@viewing-notes/domain/notes/note-form';
+import {refreshDefaultViewingDate} from '@viewing-notes/domain/notes/note-form-changes';
 import type {NoteFormValues} from '@viewing-notes/domain/notes/note-form-values';
 import type {Account} from '../../data/account.ts';
 import type {Draft, Rejection} from '../../data/local-records.ts';
@@ -27,7 +28,7 @@ export function loadEditorSession(account: Account, noteId: string): EditorSessi
     noteId,
     baseContent,
     pristineValues,
-    initialValues: draft?.values ?? pristineValues,
+    initialValues: draft === null ? pristineValues : refreshDefaultViewingDate(draft.values, getTaiwanDate()),
     draftOrigin: draft?.origin ?? null,
     rejection: note?.rejection ?? null,
   };

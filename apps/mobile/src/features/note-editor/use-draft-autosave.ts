@@ -119,5 +119,6 @@ function writeDraft({drafts}: Account, session: EditorSession, values: NoteFormV
 }
 
 function hasEdits(values: NoteFormValues, {pristineValues}: EditorSession): boolean {
-  return !isEqual(omit(values, 'isDealTypeChosen'), omit(pristineValues, 'isDealTypeChosen'));
+  const ignoredFields = ['isDealTypeChosen', 'isViewingDateChosen'];
+  return !isEqual(omit(values, ignoredFields), omit(pristineValues, ignoredFields));
 }

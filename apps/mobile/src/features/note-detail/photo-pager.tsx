@@ -6,6 +6,7 @@ interface PhotoPagerProps {
   photoIds: readonly string[];
   initialIndex: number;
   height: number;
+  isPagingBlocked?: boolean;
   onIndexChange(index: number): void;
   renderPhoto(photoId: string, index: number): ReactElement;
 }
@@ -15,6 +16,7 @@ export function PhotoPager({
   photoIds,
   initialIndex,
   height,
+  isPagingBlocked = false,
   onIndexChange,
   renderPhoto,
 }: PhotoPagerProps): ReactElement {
@@ -23,6 +25,7 @@ export function PhotoPager({
     <FlatList
       horizontal
       pagingEnabled
+      scrollEnabled={!isPagingBlocked}
       showsHorizontalScrollIndicator={false}
       data={photoIds}
       keyExtractor={(photoId) => photoId}

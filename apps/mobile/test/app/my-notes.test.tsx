@@ -106,6 +106,20 @@ test.each([
   await expectTitles([expectedTitle]);
 });
 
+test('has no status filter while no note has a status', async () => {
+  await launchWithNotes([{title: 'Home A'}]);
+
+  expect(screen.queryByRole('button', {name: 'Status'})).toBeNull();
+});
+
+test('ignores a Zhuyin syllable that is being composed', async () => {
+  await launchWithNotes(NOTES);
+
+  await typeText('Search titles, addresses, notes', '採ㄍㄨㄤ');
+
+  await expectTitles(['Home C']);
+});
+
 test('searches offline', async () => {
   const services = await launchWithNotes(NOTES);
   services.network.setOnline(false);

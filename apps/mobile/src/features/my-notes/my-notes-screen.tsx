@@ -20,10 +20,10 @@ import {DraftList} from './draft-list.tsx';
 import {ImportButton} from './import-button.tsx';
 import {MyNoteCard} from './my-note-card.tsx';
 import {NoteFilters} from './note-filters.tsx';
+import {DEFAULT_QUERY, removeComposingText} from './note-list-query.ts';
 
 const PAGE_SIZE = 40;
 const ESTIMATED_CARD_HEIGHT = 140;
-const DEFAULT_QUERY: NoteListQuery = {sort: 'newest', dealType: null, city: null, decisionStatus: null, searchText: ''};
 
 export function MyNotesScreen(): ReactElement {
   const {t} = useTranslation();
@@ -33,7 +33,9 @@ export function MyNotesScreen(): ReactElement {
   const listRef = useRef<LegendListRef>(null);
   const [query, setQuery] = useState(DEFAULT_QUERY);
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const noteIds = useLocalQuery(useCallback(({notes}) => notes.listNoteIds(query, limit), [limit, query]));
+  const noteIds = useLocalQuery(
+    useCallback(({notes}) => notes.listNoteIds(removeComposingText(query), limit), [limit, query]),
+  );
   const {hasNotes, canCompare} = useLocalQuery(summarizeNotes);
   useScrollToTop(listRef);
   useSyncOnFocus();

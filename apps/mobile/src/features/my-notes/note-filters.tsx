@@ -8,6 +8,7 @@ import {Chip, ChipRow} from '../../ui/chip.tsx';
 import {SearchField} from '../../ui/search-field.tsx';
 import {SelectChip} from '../../ui/select-chip.tsx';
 import {useLocalQuery} from '../account/account-context.ts';
+import {DEFAULT_QUERY} from './note-list-query.ts';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -20,6 +21,7 @@ export function NoteFilters({query, onChange}: NoteFiltersProps): ReactElement {
   const {t} = useTranslation(['myNotes', 'note', 'common']);
   const language = useLanguage();
   const cities = useLocalQuery(listCities);
+  const hasStatusFilter = useLocalQuery(hasNoteWithStatus) || query.decisionStatus !== null;
   const allOption = {value: null, label: t('common:all')};
   const dealTypeOptions = [allOption, ...DEAL_TYPES.map((value) => ({value, label: t(`note:dealType.${value}`)}))];
   return (
@@ -51,15 +53,17 @@ export function NoteFilters({query, onChange}: NoteFiltersProps): ReactElement {
           value={query.city}
           onChange={(city) => onChange({city})}
         />
-        <SelectChip
-          title={t('note:fields.decisionStatus')}
-          options={[
-            allOption,
-            ...DECISION_STATUSES.map((value) => ({value, label: t(`note:decisionStatus.${value}`)})),
-          ]}
-          value={query.decisionStatus}
-          onChange={(decisionStatus) => onChange({decisionStatus})}
-        />
+        {hasStatusFilter && (
+          <SelectChip
+            title={t('note:fields.decisionStatus')}
+            options={[
+              allOption,
+              ...DECISION_STATUSES.map((value) => ({value, label: t(`note:decisionStatus.${value}`)})),
+            ]}
+            value={query.decisionStatus}
+            onChange={(decisionStatus) => onChange({decisionStatus})}
+          />
+        )}
       </ChipRow>
     </>
   );
@@ -67,4 +71,10 @@ export function NoteFilters({query, onChange}: NoteFiltersProps): ReactElement {
 
 function listCities({notes}: Account): string[] {
   return notes.listCities();
+}
+
+function hasNoteWithStatus({notes}: Account): boolean {
+  return DECISION_STATUSES.some(
+    (decisionStatus) => notes.listNoteIds({...DEFAULT_QUERY, decisionStatus}, 1).length > 0,
+  );
 }

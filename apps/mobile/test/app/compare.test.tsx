@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {buildFacilityDataset} from '@viewing-notes/domain/facilities/facility-dataset';
-import {openTab, pressButton, pressControl, setUpAppTests} from '../support/app-harness.tsx';
+import {navigateBack, openTab, pressButton, pressControl, setUpAppTests} from '../support/app-harness.tsx';
 
 const {createUser, launchSignedIn, launchWithNotes} = setUpAppTests();
 
@@ -51,7 +51,23 @@ test('highlights the rental with the lower monthly cost, offline', async () => {
 
   expect(listCells('Estimated monthly cost')).toEqual([
     'Home A, Estimated monthly cost, NT$17,200',
-    'Home B, Estimated monthly cost, NT$16,250, Best',
+    'Home B, Estimated monthly cost, NT$16,250, Excludes mgmt. fee, other fees, Best',
+  ]);
+});
+
+test('says which prices per ping include parking', async () => {
+  await launchWithNotes([
+    {title: 'Home A', dealType: 'buy', price: 29_800_000, areaPing: 35.2, parkingPrice: 2_500_000, parkingAreaPing: 8},
+    {title: 'Home B', dealType: 'buy', price: 24_000_000, areaPing: 26.5},
+  ]);
+
+  await compareNotes(['Home A', 'Home B']);
+
+  expect([...listCells('Price per ping'), ...listCells('Per ping without parking')]).toEqual([
+    'Home A, Price per ping, NT$847K, With parking, Best',
+    'Home B, Price per ping, NT$906K',
+    'Home A, Per ping without parking, NT$1,004K',
+    'Home B, Per ping without parking, NT$906K, No parking recorded, Best',
   ]);
 });
 
@@ -89,6 +105,18 @@ test('refuses a fifth note', async () => {
   expect(services.toasts.showToast).toHaveBeenCalledWith('You can compare up to 4 notes', 'info');
 });
 
+test('removes a deleted note from the selection', async () => {
+  await launchWithNotes([{title: 'Home A'}, {title: 'Home B'}, {title: 'Home C'}]);
+  await compareNotes(['Home A', 'Home B', 'Home C']);
+
+  await pressButton('Home C');
+  await pressButton('Delete');
+  await screen.findByRole('button', {name: 'Home A'});
+  await navigateBack();
+
+  expect(await screen.findByRole('button', {name: 'Compare 2 notes'})).toBeOnTheScreen();
+});
+
 describe('a note with private details', () => {
   const privateDetails = {checklistAnswers: {concrete_condition: 'problem'}, privateRemarks: 'Seller is in a hurry'};
   const contents = [{title: 'Home A', dealType: 'buy', price: 9_000_000, privateDetails}, {title: 'Home B'}];
@@ -98,7 +126,10 @@ describe('a note with private details', () => {
 
     await compareNotes(['Home A', 'Home B']);
 
-    expect(screen.getByLabelText('Red flags: Crumbling concrete')).toBeOnTheScreen();
+    expect(listCells('Red flags')).toEqual([
+      'Home A, Red flags, Crumbling concrete',
+      'Home B, Red flags, Not recorded',
+    ]);
   });
 
   test('is shared without them', async () => {

@@ -24,16 +24,17 @@ async function openOwnNote(content) {
   return services;
 }
 
-test('a note with only a title and scores has no optional section', async () => {
-  await openOwnNote({});
+test('a note with only a title, scores and the default date has no optional section', async () => {
+  await openOwnNote({viewedOn: '2027-01-06'});
 
   expect(screen.getByLabelText('Overall score: 3.7')).toBeOnTheScreen();
-  expect(screen.getAllByRole('heading')).toHaveLength(1);
+  expect(screen.getAllByRole('heading', {name: /\w/})).toHaveLength(1);
 });
 
 test('shows the true cost of a sale', async () => {
   await openOwnNote(SALE);
 
+  expect(screen.getByText('NT$847K/ping with parking')).toBeOnTheScreen();
   expect(screen.getByLabelText('Per ping without parking: NT$1,004K/ping')).toBeOnTheScreen();
   expect(screen.getByLabelText('Common-area ratio: 32.0%')).toBeOnTheScreen();
 });
@@ -82,6 +83,27 @@ test('shares a note without its house number or private details', async () => {
   const [sharedText] = services.sharing.shareText.mock.lastCall;
   expect(sharedText).toContain('Address: 臺北市大安區信義路三段\n');
   expect(sharedText).not.toMatch(/147|26M|hurry/);
+});
+
+test("shares a rental's monthly cost and its landlord's rating", async () => {
+  const services = await openOwnNote({
+    price: 15_500,
+    electricityPricePerKwh: 3,
+    viewedOn: '2027-01-06',
+    agentRating: {partyType: 'landlord', rating: 5, comment: 'Friendly'},
+  });
+
+  await pressButton('Share');
+
+  expect(services.sharing.shareText.mock.lastCall[0].split('\n')).toEqual([
+    'Park view',
+    'Rent · Viewed 2027/1/6',
+    'Monthly rent: NT$15,500/mo',
+    'Estimated monthly cost: NT$16,250/mo',
+    'Electricity per kWh: NT$3',
+    'Overall score: ★3.7 · Layout 4 · Construction quality 3 · Surroundings 4',
+    'Landlord: ★5 · Friendly',
+  ]);
 });
 
 test('opens a photo full screen', async () => {

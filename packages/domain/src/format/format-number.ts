@@ -18,5 +18,5 @@ export function formatPercent(fraction: number): string {
 }
 
 export function formatSignedPercent(fraction: number): string {
-  return (fraction > 0 ? '+' : '') + formatPercent(fraction);
+  return (round(fraction * 100, 1) > 0 ? '+' : '') + formatPercent(fraction);
 }

@@ -3,6 +3,10 @@ import type {HomeDescription} from './note-content.ts';
 
 const MONTHS_PER_YEAR = 12;
 
+/** The fields that the monthly cost adds to the rent. */
+export const FEE_FIELDS = ['electricityPricePerKwh', 'managementFee', 'otherMonthlyFees'] as const;
+export type FeeField = (typeof FEE_FIELDS)[number];
+
 export interface MortgageEstimate {
   downPayment: number;
   loanAmount: number;
@@ -13,6 +17,10 @@ export interface MortgageEstimate {
 
 export function calculatePricePerPing({price, areaPing}: Pick<HomeDescription, 'price' | 'areaPing'>): number | null {
   return price !== null && areaPing !== null && price > 0 && areaPing > 0 ? price / areaPing : null;
+}
+
+export function hasParking({parkingPrice, parkingAreaPing}: HomeDescription): boolean {
+  return parkingPrice !== null || parkingAreaPing !== null;
 }
 
 /** The basis of registered sale prices. Null unless the parking price and the parking area are both known. */
@@ -39,7 +47,7 @@ export function calculateCommonAreaRatio(home: HomeDescription): number | null {
 /** Null when only the rent is known, so that a rental with unrecorded fees does not look like the cheapest. */
 export function calculateMonthlyCost(home: HomeDescription, settings: CostSettings): number | null {
   const {dealType, price, managementFee, otherMonthlyFees, electricityPricePerKwh} = home;
-  const hasKnownFee = managementFee !== null || otherMonthlyFees !== null || electricityPricePerKwh !== null;
+  const hasKnownFee = FEE_FIELDS.some((field) => home[field] !== null);
   if (dealType !== 'rent' || price === null || !hasKnownFee) {
     return null;
   }

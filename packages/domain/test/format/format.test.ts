@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 import {formatDate, formatShortDate, getTaiwanDate} from '../../src/format/format-date.ts';
 import {formatDistance, formatFloors, formatRegion, formatRooms} from '../../src/format/format-home.ts';
+import {formatSignedPercent} from '../../src/format/format-number.ts';
 import {formatPrice, formatPricePerPing} from '../../src/format/format-price.ts';
 
 test.each([
@@ -32,6 +33,15 @@ test.each([
   [null, null, null],
 ])('formats floor %s of %s', (floor, totalFloors, expectedText) => {
   expect(formatFloors({floor, totalFloors}, 'zh-TW')).toBe(expectedText);
+});
+
+test.each([
+  [0.052, '+5.2%'],
+  [-0.052, '-5.2%'],
+  [0.0004, '0.0%'],
+  [-0.0004, '0.0%'],
+])('formats the difference %d as %s', (fraction, expectedText) => {
+  expect(formatSignedPercent(fraction)).toBe(expectedText);
 });
 
 test('omits unknown room counts but not 0', () => {

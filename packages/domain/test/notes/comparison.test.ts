@@ -1,4 +1,4 @@
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {compareHomes} from '../../src/notes/comparison.ts';
 import {DEFAULT_COST_SETTINGS} from '../../src/notes/cost-settings.ts';
 import {buildHome} from '../support/build-home.ts';
@@ -10,13 +10,15 @@ function compareFields(fieldSets) {
     ...fields,
     ...buildHome(fields),
   }));
-  return compareHomes(homes, DEFAULT_COST_SETTINGS);
+  return compareHomes(homes, DEFAULT_COST_SETTINGS, 'zh-TW');
+}
+
+function findRow(rowKey, fieldSets) {
+  return compareFields(fieldSets).find(({key}) => key === rowKey);
 }
 
 function getHighlights(rowKey, fieldSets) {
-  return compareFields(fieldSets)
-    .find(({key}) => key === rowKey)
-    .cells.map(({isBest}) => isBest);
+  return findRow(rowKey, fieldSets).cells.map(({isBest}) => isBest);
 }
 
 test('has only the specified rows when no optional field is filled', () => {
@@ -53,14 +55,18 @@ test('highlights a building age of 0', () => {
   ]);
 });
 
-test('highlights every tie, despite floating-point error', () => {
+test('highlights every value that is displayed as the best one', () => {
   const homes = [
-    {price: 11_000, areaPing: 8.8},
-    {price: 12_500, areaPing: 10},
-    {price: 20_000, areaPing: 10},
+    {dealType: 'buy', price: 29_800_000, areaPing: 35.2},
+    {dealType: 'buy', price: 25_420_000, areaPing: 30},
+    {dealType: 'buy', price: 25_440_000, areaPing: 30},
   ];
 
-  expect(getHighlights('pricePerPing', homes)).toEqual([true, true, false]);
+  expect(findRow('pricePerPing', homes).cells).toMatchObject([
+    {text: '84.7萬', isBest: true},
+    {text: '84.7萬', isBest: true},
+    {text: '84.8萬', isBest: false},
+  ]);
 });
 
 test('highlights nothing in a row with one value', () => {
@@ -76,11 +82,47 @@ test.each(['price', 'pricePerPing'])('highlights nothing in a %s row that mixes 
   expect(getHighlights(rowKey, homes)).toEqual([false, false]);
 });
 
-test('highlights the lower monthly cost although its rent is higher', () => {
-  const homes = [
-    {price: 14_000, managementFee: 1200, otherMonthlyFees: 500, electricityPricePerKwh: 6},
-    {price: 15_500, electricityPricePerKwh: 3},
-  ];
+describe('monthly cost', () => {
+  const rental = {price: 14_000, managementFee: 1200, otherMonthlyFees: 500, electricityPricePerKwh: 6};
 
-  expect(getHighlights('monthlyCost', homes)).toEqual([false, true]);
+  test('highlights the lower cost although its rent is higher', () => {
+    expect(getHighlights('monthlyCost', [rental, {price: 15_500, electricityPricePerKwh: 3}])).toEqual([false, true]);
+  });
+
+  test('highlights nothing when only the lower cost omits electricity', () => {
+    expect(getHighlights('monthlyCost', [rental, {price: 16_000, managementFee: 500}])).toEqual([false, false]);
+  });
+
+  test('highlights the lower cost when the higher one omits electricity', () => {
+    expect(getHighlights('monthlyCost', [rental, {price: 18_000, managementFee: 500}])).toEqual([true, false]);
+  });
+});
+
+describe('price per ping without parking', () => {
+  const saleWithoutParking = {dealType: 'buy', price: 24_000_000, areaPing: 26.5};
+  const saleWithParking = {
+    dealType: 'buy',
+    price: 29_800_000,
+    areaPing: 35.2,
+    parkingPrice: 2_500_000,
+    parkingAreaPing: 8,
+  };
+
+  test('compares a sale without parking to one with parking deducted', () => {
+    expect(findRow('pricePerPingWithoutParking', [saleWithParking, saleWithoutParking]).cells).toMatchObject([
+      {text: '100.4萬', isBest: false},
+      {text: '90.6萬', isBest: true},
+    ]);
+  });
+
+  test.each([
+    ['a sale with a parking space of unknown area', {...saleWithParking, parkingAreaPing: null}],
+    ['a rental', {price: 18_000, areaPing: 10}],
+  ])('has no value for %s', (_description, home) => {
+    expect(findRow('pricePerPingWithoutParking', [saleWithParking, home]).cells[1].text).toBeNull();
+  });
+
+  test('is omitted when no sale has parking', () => {
+    expect(findRow('pricePerPingWithoutParking', [saleWithoutParking, saleWithoutParking])).toBeUndefined();
+  });
 });

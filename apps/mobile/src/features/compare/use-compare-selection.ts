@@ -5,7 +5,9 @@ import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Platform} from 'react-native';
 import {usePlatform} from '../../platform/platform-context.ts';
+import {useLocalQuery} from '../account/account-context.ts';
 import {useRootNavigation} from '../navigation/routes.ts';
+import {getComparedNote} from './compared-note.ts';
 
 export interface CompareSelection {
   /** In selection order. Null outside selection mode. */
@@ -20,14 +22,18 @@ export function useCompareSelection(): CompareSelection {
   const {t} = useTranslation();
   const {toasts} = usePlatform();
   const navigation = useRootNavigation();
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
+  // A note that is deleted or made private while it is selected has no checkbox left to deselect it.
+  const selectedIds = useLocalQuery(
+    (account) => checkedIds?.filter((noteId) => getComparedNote(account, noteId) !== null) ?? null,
+  );
   const isSelecting = selectedIds !== null;
 
   const startSelection = useCallback((firstNoteId?: string) => {
-    setSelectedIds((currentIds) => currentIds ?? (firstNoteId === undefined ? [] : [firstNoteId]));
+    setCheckedIds((currentIds) => currentIds ?? (firstNoteId === undefined ? [] : [firstNoteId]));
   }, []);
 
-  const cancelSelection = useCallback(() => setSelectedIds(null), []);
+  const cancelSelection = useCallback(() => setCheckedIds(null), []);
 
   const pressNote = useCallback(
     (noteId: string) => {
@@ -39,7 +45,7 @@ export function useCompareSelection(): CompareSelection {
       if (toggledIds.length > COMPARED_NOTE_RANGE.max) {
         toasts.showToast(t('selection.limit', COMPARED_NOTE_RANGE), 'info');
       } else {
-        setSelectedIds(toggledIds);
+        setCheckedIds(toggledIds);
       }
     },
     [navigation, selectedIds, t, toasts],

@@ -10,7 +10,7 @@ const JSON_FORMAT_VERSION = 1;
 
 /** One row for each of the user's notes, then one for each saved note of another user. */
 export function buildCsvExport(account: Account, t: TFunction<['note', 'checklist', 'community', 'common']>): string {
-  const homeColumns = listHomeColumns(t);
+  const homeColumns = listHomeColumns(t, account.settings.getPreferences().costSettings);
   const ownerColumns = listOwnerColumns(t);
   const saves = listSaves(account);
   const saveByNoteId = keyBy(saves, 'noteId');

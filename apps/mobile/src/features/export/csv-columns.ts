@@ -1,10 +1,19 @@
 import type {CsvCell} from '@viewing-notes/domain/export/spreadsheet-csv';
-import {listChecklistKeys} from '@viewing-notes/domain/notes/checklists';
-import {calculatePricePerPing} from '@viewing-notes/domain/notes/costs';
+import {listChecklistKeys, listRedFlags} from '@viewing-notes/domain/notes/checklists';
+import type {CostSettings} from '@viewing-notes/domain/notes/cost-settings';
+import {
+  calculateCommonAreaRatio,
+  calculateMonthlyCost,
+  calculatePricePerPing,
+  calculatePricePerPingWithoutParking,
+  estimateMortgage,
+} from '@viewing-notes/domain/notes/costs';
 import type {HomeDescription} from '@viewing-notes/domain/notes/note-content';
 import {CHECKLIST_ANSWERS} from '@viewing-notes/domain/notes/note-enums';
+import {getPartyName} from '@viewing-notes/domain/notes/party-name';
 import {calculateOverallScore, SCORE_FIELDS} from '@viewing-notes/domain/notes/scores';
 import type {TFunction} from 'i18next';
+import round from 'lodash/round.js';
 import type {LocalNote} from '../../data/local-records.ts';
 
 const LOCATION_FIELDS = [
@@ -37,7 +46,7 @@ export interface CsvColumn<Source> {
   getCell(source: Source): CsvCell;
 }
 
-export function listHomeColumns(t: Translate): CsvColumn<HomeDescription>[] {
+export function listHomeColumns(t: Translate, costSettings: CostSettings): CsvColumn<HomeDescription>[] {
   const fields = t('fields', {returnObjects: true});
   const dealTypes = t('dealType', {returnObjects: true});
   const partyTypes = t('partyType', {returnObjects: true});
@@ -53,13 +62,20 @@ export function listHomeColumns(t: Translate): CsvColumn<HomeDescription>[] {
     {heading: fields.dealType, getCell: (home) => dealTypes[home.dealType]},
     createColumn('price'),
     createColumn('areaPing'),
-    {heading: fields.pricePerPing, getCell: getRoundedPricePerPing},
+    {heading: fields.pricePerPing, getCell: (home) => roundAmount(calculatePricePerPing(home))},
+    {
+      heading: fields.pricePerPingWithoutParking,
+      getCell: (home) => roundAmount(calculatePricePerPingWithoutParking(home)),
+    },
+    {heading: t('commonAreaPercentHeading'), getCell: (home) => toPercent(calculateCommonAreaRatio(home))},
+    {heading: fields.monthlyCost, getCell: (home) => calculateMonthlyCost(home, costSettings)},
+    {heading: fields.mortgagePayment, getCell: (home) => estimateMortgage(home, costSettings)?.monthlyPayment ?? null},
     ...LOCATION_FIELDS.map(createColumn),
     {heading: fields.location, getCell: ({location}) => location && `${location.latitude}, ${location.longitude}`},
     ...SCORE_FIELDS.map(createColumn),
     {heading: fields.overallScore, getCell: calculateOverallScore},
     createColumn('notes'),
-    {heading: fields.partyType, getCell: ({agentRating}) => partyTypes[agentRating.partyType]},
+    {heading: fields.partyType, getCell: (home) => partyTypes[getPartyName(home.agentRating.partyType, home.dealType)]},
     {heading: fields.agentRating, getCell: ({agentRating}) => agentRating.rating},
     {heading: fields.agentComment, getCell: ({agentRating}) => agentRating.comment},
     {heading: fields.buildingType, getCell: ({buildingType}) => buildingType && buildingTypes[buildingType]},
@@ -73,6 +89,7 @@ export function listHomeColumns(t: Translate): CsvColumn<HomeDescription>[] {
 export function listOwnerColumns(t: Translate): CsvColumn<LocalNote>[] {
   const visibilities = t('visibility', {returnObjects: true});
   const statuses = t('decisionStatus', {returnObjects: true});
+  const redFlagNames = t('redFlag', {returnObjects: true});
   const checklistItems: Record<string, Record<string, string>> = t('checklist:items', {returnObjects: true});
   return [
     {heading: t('fields.visibility'), getCell: (note) => visibilities[note.visibility]},
@@ -85,6 +102,13 @@ export function listOwnerColumns(t: Translate): CsvColumn<LocalNote>[] {
       heading: t(`fields.${name}`),
       getCell: (note) => note.content.privateDetails[name],
     })),
+    {
+      heading: t('redFlags'),
+      getCell: ({content: {dealType, privateDetails}}) =>
+        listRedFlags(dealType, privateDetails.checklistAnswers)
+          .map((key) => redFlagNames[key])
+          .join('\n'),
+    },
     ...CHECKLIST_ANSWERS.map((answer): CsvColumn<LocalNote> => ({
       heading: `${t('checklist:title')}: ${t(`checklist:answers.${answer}`)}`,
       getCell: ({content: {dealType, privateDetails}}) =>
@@ -96,7 +120,10 @@ export function listOwnerColumns(t: Translate): CsvColumn<LocalNote>[] {
   ];
 }
 
-function getRoundedPricePerPing(home: HomeDescription): number | null {
-  const pricePerPing = calculatePricePerPing(home);
-  return pricePerPing === null ? null : Math.round(pricePerPing);
+function roundAmount(amount: number | null): number | null {
+  return amount === null ? null : Math.round(amount);
+}
+
+function toPercent(fraction: number | null): number | null {
+  return fraction === null ? null : round(fraction * 100, 1);
 }

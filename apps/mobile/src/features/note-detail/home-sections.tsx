@@ -1,4 +1,5 @@
 import type {HomeDescription} from '@viewing-notes/domain/notes/note-content';
+import {getPartyName} from '@viewing-notes/domain/notes/party-name';
 import Star from 'lucide-react-native/icons/star';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -37,7 +38,7 @@ function AgentCard({home}: {home: HomeDescription}): ReactElement | null {
   if (partyType === 'none' && rating === null && comment === null) {
     return null;
   }
-  const partyName = partyType === 'landlord' && home.dealType === 'buy' ? 'seller' : partyType;
+  const partyName = getPartyName(partyType, home.dealType);
   return (
     <Card
       title={partyName === 'none' ? t('fields.partyType') : t(`partyType.${partyName}`)}

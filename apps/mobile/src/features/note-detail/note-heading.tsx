@@ -1,18 +1,15 @@
-import {formatPricePerPing} from '@viewing-notes/domain/format/format-price';
-import {calculatePricePerPing} from '@viewing-notes/domain/notes/costs';
 import type {HomeDescription} from '@viewing-notes/domain/notes/note-content';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useLanguage} from '../../i18n/use-language.ts';
 import {Text} from '../../ui/text.tsx';
 import {spacing} from '../../ui/tokens.ts';
 import {PriceText} from '../note-display/price-text.tsx';
+import {usePricePerPingText} from '../note-display/use-price-per-ping-text.ts';
 import {useHomeFacts} from './use-home-facts.ts';
 
 export function NoteHeading({home, accessory}: {home: HomeDescription; accessory?: ReactNode}): ReactElement {
-  const language = useLanguage();
   const {summary} = useHomeFacts(home);
-  const pricePerPing = calculatePricePerPing(home);
+  const pricePerPingText = usePricePerPingText(home);
   return (
     <View>
       <View style={styles.titleRow}>
@@ -23,9 +20,9 @@ export function NoteHeading({home, accessory}: {home: HomeDescription; accessory
       </View>
       <View style={styles.priceRow}>
         {home.price !== null && <PriceText price={home.price} dealType={home.dealType} variant="largeTitle" />}
-        {pricePerPing !== null && (
+        {pricePerPingText !== null && (
           <Text variant="callout" color="price">
-            {formatPricePerPing(pricePerPing, home.dealType, language)}
+            {pricePerPingText}
           </Text>
         )}
       </View>

@@ -5,15 +5,17 @@ import {formatAmount, formatPrice, formatPricePerPing} from '@viewing-notes/doma
 import {
   calculateCommonAreaRatio,
   calculateDeposit,
+  calculateMonthlyCost,
   calculatePricePerPingWithoutParking,
 } from '@viewing-notes/domain/notes/costs';
 import type {HomeDescription} from '@viewing-notes/domain/notes/note-content';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../../i18n/use-language.ts';
 import {createFact, omitUnknownFacts, type Fact} from '../../ui/fact-list.tsx';
+import {useLocalQuery} from '../account/account-context.ts';
 
 interface HomeFacts {
-  /** One line: deal type, area, rooms, floor and age. */
+  /** One line: deal type, area, rooms, floor, age and viewing date. */
   summary: string;
   details: Fact[];
   costs: Fact[];
@@ -25,6 +27,7 @@ export function useHomeFacts(home: HomeDescription): HomeFacts {
   const language = useLanguage();
   const {buildingAgeYears} = home;
   const deposit = calculateDeposit(home);
+  const monthlyCost = useLocalQuery(({settings}) => calculateMonthlyCost(home, settings.getPreferences().costSettings));
 
   const summary = joinFacts([
     t(`dealType.${home.dealType}`),
@@ -33,14 +36,15 @@ export function useHomeFacts(home: HomeDescription): HomeFacts {
     formatFloors(home, language),
     home.isRooftopAddition === true && t('fields.isRooftopAddition'),
     buildingAgeYears !== null && t('noteDetail:buildingAge', {buildingAgeYears}),
+    home.viewedOn !== null && t('noteDetail:viewedOn', {date: formatDate(home.viewedOn)}),
   ]);
   const details = [
     createFact(t('fields.complexName'), home.complexName, String),
     createFact(t('fields.buildingType'), home.buildingType, (type) => t(`buildingType.${type}`)),
     createFact(t('fields.rentalType'), home.rentalType, (type) => t(`rentalType.${type}`)),
-    createFact(t('fields.viewedOn'), home.viewedOn, formatDate),
   ];
   const costs = [
+    createFact(t('fields.monthlyCost'), monthlyCost, (cost) => formatPrice(cost, 'rent', language)),
     createFact(t('fields.pricePerPingWithoutParking'), calculatePricePerPingWithoutParking(home), (price) =>
       formatPricePerPing(price, 'buy', language),
     ),

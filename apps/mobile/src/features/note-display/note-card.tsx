@@ -1,7 +1,5 @@
 import {formatShortDate} from '@viewing-notes/domain/format/format-date';
 import {formatArea, formatFloors, formatRegion, joinFacts} from '@viewing-notes/domain/format/format-home';
-import {formatPricePerPing} from '@viewing-notes/domain/format/format-price';
-import {calculatePricePerPing} from '@viewing-notes/domain/notes/costs';
 import type {HomeDescription} from '@viewing-notes/domain/notes/note-content';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -18,6 +16,7 @@ import {Touchable} from '../../ui/touchable.tsx';
 import {NotePhoto} from './note-photo.tsx';
 import {OverallScore} from './overall-score.tsx';
 import {PriceText} from './price-text.tsx';
+import {usePricePerPingText} from './use-price-per-ping-text.ts';
 
 export interface SelectableCardProps {
   noteId: string;
@@ -43,11 +42,11 @@ export function NoteCard(props: NoteCardProps): ReactElement {
   const {t} = useTranslation('note');
   const language = useLanguage();
   const styles = useStyles();
-  const pricePerPing = calculatePricePerPing(home);
+  const pricePerPingText = usePricePerPingText(home);
   const sizeFacts = joinFacts([
     home.areaPing !== null && formatArea(home.areaPing, language),
     formatFloors(home, language),
-    pricePerPing !== null && formatPricePerPing(pricePerPing, home.dealType, language),
+    pricePerPingText,
   ]);
 
   return (

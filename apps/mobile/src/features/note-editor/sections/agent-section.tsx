@@ -2,6 +2,7 @@ import {joinFacts} from '@viewing-notes/domain/format/format-home';
 import {PARTY_TYPES, type DealType, type PartyType} from '@viewing-notes/domain/notes/note-enums';
 import type {NoteFormValues} from '@viewing-notes/domain/notes/note-form-values';
 import {NOTE_MAX_LENGTHS} from '@viewing-notes/domain/notes/note-limits';
+import {getPartyName} from '@viewing-notes/domain/notes/party-name';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -21,7 +22,7 @@ export function AgentSection(): ReactElement {
   const partyTypeField = useNoteField('agentRating.partyType');
 
   function formatPartyType(partyType: PartyType, dealType: DealType): string {
-    return t(`note:partyType.${partyType === 'landlord' && dealType === 'buy' ? 'seller' : partyType}`);
+    return t(`note:partyType.${getPartyName(partyType, dealType)}`);
   }
 
   function formatSummary({agentRating: {partyType, rating}, dealType}: NoteFormValues): string {

@@ -1,0 +1,36 @@
+import {parse} from 'csv-parse/sync';
+import {openTab, pressButton, setUpAppTests} from '../support/app-harness.tsx';
+
+const {launchWithNotes} = setUpAppTests();
+
+async function exportCsvRow(content) {
+  const services = await launchWithNotes([{title: 'Park view', ...content}]);
+  await openTab('Profile');
+  await pressButton('Export for Excel (CSV)');
+  return parse(services.sharing.shareFile.mock.lastCall[0].content, {bom: true, columns: true})[0];
+}
+
+test("the CSV has a sale's true cost and red flags", async () => {
+  const row = await exportCsvRow({
+    dealType: 'buy',
+    price: 29_800_000,
+    areaPing: 35.2,
+    parkingPrice: 2_500_000,
+    parkingAreaPing: 8,
+    interiorAreaPing: 18.5,
+    privateDetails: {checklistAnswers: {concrete_condition: 'problem'}},
+  });
+
+  expect(row).toMatchObject({
+    'Per ping without parking': '1003676',
+    'Common-area ratio (%)': '32',
+    'Monthly mortgage': '94197',
+    'Red flags': 'Crumbling concrete',
+  });
+});
+
+test("the CSV has a rental's monthly cost", async () => {
+  const row = await exportCsvRow({price: 15_500, electricityPricePerKwh: 3});
+
+  expect(row['Estimated monthly cost']).toBe('16250');
+});

@@ -11,7 +11,7 @@ export interface ProbabilityMap {
 /** The detector halves its input five times, so both edges must be multiples of this. */
 const EDGE_MULTIPLE = 32;
 /** The detector needs about 200 bytes for each input pixel, so a larger image is processed in horizontal tiles. */
-const MAX_TILE_PIXEL_COUNT = 600_000;
+const MAX_TILE_PIXEL_COUNT = 460_000;
 /** Context above and below a tile, whose output is discarded. */
 const TILE_MARGIN = 32;
 
@@ -41,8 +41,8 @@ export async function computeProbabilityMap(
   const width = roundEdgeLength(image.width * scale);
   const height = roundEdgeLength(image.height * scale);
   const resizedImage = await renderRgbImage(openRgbImage(image).resize(width, height, {fit: 'fill'}));
-  const tileCount = Math.ceil((width * height) / MAX_TILE_PIXEL_COUNT);
-  const tileHeight = Math.ceil(height / tileCount / EDGE_MULTIPLE) * EDGE_MULTIPLE;
+  const tileHeight =
+    width * height <= MAX_TILE_PIXEL_COUNT ? height : roundEdgeLength(MAX_TILE_PIXEL_COUNT / width - 2 * TILE_MARGIN);
   const data = new Float32Array(width * height);
 
   for (let top = 0; top < height; top += tileHeight) {

@@ -18,9 +18,9 @@ export interface PageLayout {
 
 export type DetectText = (image: RgbImage) => Promise<PageLayout>;
 
-const INITIAL_PIXEL_COUNT = 450_000;
+const INITIAL_PIXEL_COUNT = 400_000;
 /** About a phone screen's width in points, so that the text of a long scrolling screenshot stays legible. */
-const MIN_SHORT_EDGE_LENGTH = 480;
+const MIN_SHORT_EDGE_LENGTH = 448;
 const MAX_PIXEL_COUNT = 6_000_000;
 
 /** In the detector's pixels. It misses or splits lines that are lower than this. */

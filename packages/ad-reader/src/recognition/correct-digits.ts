@@ -1,3 +1,4 @@
+import difference from 'lodash/difference.js';
 import inRange from 'lodash/inRange.js';
 import type {TextRegion} from '../text-region.ts';
 import {findMatches, type RecognizedCharacter} from './decode-frames.ts';
@@ -6,9 +7,12 @@ const FULL_WIDTH_PITCH_RANGE = {min: 0.69, max: 1.15};
 /** A letter that resembles a digit, inside a number or before its unit. */
 const DIGIT_LOOKALIKE_PATTERN = /(?<![A-Za-z])[IOSZbglosz](?=[\dF樓坪萬房]|[,.]\d)|(?<=\d)B(?=[\dF樓坪萬])/g;
 const MIN_DIGIT_PROBABILITY = 0.01;
+/** Tiny digits can be read as ², which text normalization turns into 2. */
+const NUMBER_PATTERN = /[²,]*\d[\d,.²]*/g;
+const MIN_RELIABLE_PROBABILITY = 0.6;
 
 /** Returns the mean distance between the glyphs of `characters`, relative to the height of their region. */
-export function calculatePitch(characters: RecognizedCharacter[], region: TextRegion): number {
+function calculatePitch(characters: RecognizedCharacter[], region: TextRegion): number {
   const glyphs = characters.filter(({text}) => text !== ' ');
   return (glyphs.at(-1)!.offsetX - glyphs[0]!.offsetX) / (glyphs.length - 1) / region.height;
 }
@@ -27,10 +31,20 @@ function replaceDigitLookalikes(characters: RecognizedCharacter[]): RecognizedCh
     const digit = character.candidates.find(
       ({text, probability}) => /\d/.test(text) && probability >= MIN_DIGIT_PROBABILITY,
     );
-    return digit && lookalikes.includes(character) ? {...character, ...digit} : character;
+    return digit && lookalikes.includes(character)
+      ? {...character, text: digit.text, probability: character.probability + digit.probability}
+      : character;
   });
 }
 
 export function correctDigits(characters: RecognizedCharacter[], region: TextRegion): RecognizedCharacter[] {
   return joinFullWidthDigits(replaceDigitLookalikes(characters), region);
+}
+
+/** Removes each number that has a doubtful digit, because a wrong value is worse than an empty field. */
+export function removeUncertainNumbers(characters: RecognizedCharacter[]): RecognizedCharacter[] {
+  const uncertainNumbers = findMatches(characters, NUMBER_PATTERN).filter((digits) =>
+    digits.some(({text, probability}) => probability < MIN_RELIABLE_PROBABILITY && !',.'.includes(text)),
+  );
+  return difference(characters, ...uncertainNumbers);
 }

@@ -1,10 +1,10 @@
-import meanBy from 'lodash/meanBy.js';
 import type {RgbImage} from '../image/rgb-image.ts';
 import {createSession} from '../onnx/create-session.ts';
-import type {TextRegion} from '../text-region.ts';
-import {calculatePitch, correctDigits} from './correct-digits.ts';
+import {sliceRegion, type TextRegion} from '../text-region.ts';
+import {correctDigits} from './correct-digits.ts';
 import {cropLine} from './crop-line.ts';
-import {decodeFrames, findMatches, type RecognizedCharacter} from './decode-frames.ts';
+import {decodeFrames, type RecognizedCharacter} from './decode-frames.ts';
+import {findFieldSpans, type Span} from './find-field-spans.ts';
 import type {OutputLayer} from './output-layer.ts';
 import {buildRecognizerModel} from './recognizer-model.ts';
 
@@ -18,18 +18,15 @@ export type RecognizeLine = (image: RgbImage, region: TextRegion) => Promise<Rec
 /** `RecognizeLine` bound to one image. */
 export type RecognizeRegion = (region: TextRegion) => Promise<RecognizedCharacter[]>;
 
-/** Most text is read as accurately at this width as at its own. */
-const CONDENSED_WIDTH_SCALE = 0.78;
+/** Chinese text stays legible at this width, but a digit can get under two frames, and then 99 is read as 9. */
+const CONDENSED_WIDTH_SCALE = 0.7;
 const EXPANDED_WIDTH_SCALE = 1.15;
-const MIN_CERTAIN_PROBABILITY = 0.85;
-/** A number with the characters around it, or the name of a district or road. */
-const FIELD_TEXT_PATTERN = /\D?\d[\d,.]*\D?|.{1,3}[區鄉鎮路街道段]/g;
 /** A line of one or two characters has no context to make up for condensing, and is cheap to read anyway. */
 const MIN_CONDENSED_ASPECT_RATIO = 2;
-/** Below this, a condensed digit has under two frames, and 00 can be read as 0. */
-const MIN_CONDENSED_DIGIT_PITCH = 0.37;
+/** Read on both sides of a span and discarded, relative to the line's height. */
+const SPAN_MARGIN = 0.3;
 
-/** Reads each line condensed, and again expanded if its digits are narrow or text that can be a field is uncertain. */
+/** CPU time is proportional to width, so each line is read condensed, and only its fields again expanded. */
 export async function loadTextRecognizer(outputLayer: OutputLayer): Promise<RecognizeLine> {
   const runRecognizer = await createSession(await buildRecognizerModel(outputLayer));
 
@@ -39,30 +36,34 @@ export async function loadTextRecognizer(outputLayer: OutputLayer): Promise<Reco
     widthScale: number,
   ): Promise<RecognizedCharacter[]> {
     const {probabilities} = await runRecognizer({x: cropLine(image, region, widthScale)});
-    return correctDigits(
-      decodeFrames(probabilities!.data as Float32Array, outputLayer.classTexts, region.width),
-      region,
-    );
+    return decodeFrames(probabilities!.data as Float32Array, outputLayer.classTexts, region.width);
+  }
+
+  async function recognizeSpan(
+    image: RgbImage,
+    region: TextRegion,
+    {startX, endX}: Span,
+  ): Promise<RecognizedCharacter[]> {
+    const cropStartX = Math.max(-region.width / 2, startX - SPAN_MARGIN * region.height);
+    const cropEndX = Math.min(region.width / 2, endX + SPAN_MARGIN * region.height);
+    const characters = await recognizeAtScale(image, sliceRegion(region, cropStartX, cropEndX), EXPANDED_WIDTH_SCALE);
+    return characters
+      .map((character) => ({...character, offsetX: character.offsetX + (cropStartX + cropEndX) / 2}))
+      .filter(({offsetX}) => offsetX > startX && offsetX < endX);
   }
 
   return async (image, region) => {
     if (region.width < MIN_CONDENSED_ASPECT_RATIO * region.height) {
-      return recognizeAtScale(image, region, 1);
+      return correctDigits(await recognizeAtScale(image, region, EXPANDED_WIDTH_SCALE), region);
     }
-    const condensed = await recognizeAtScale(image, region, CONDENSED_WIDTH_SCALE);
-    if (
-      findMatches(condensed, /\d{3,}/g).some((digits) => calculatePitch(digits, region) < MIN_CONDENSED_DIGIT_PITCH)
-    ) {
-      return recognizeAtScale(image, region, EXPANDED_WIDTH_SCALE);
+    let characters = await recognizeAtScale(image, region, CONDENSED_WIDTH_SCALE);
+    for (const span of findFieldSpans(characters, region)) {
+      characters = [
+        ...characters.filter(({offsetX}) => offsetX <= span.startX),
+        ...(await recognizeSpan(image, region, span)),
+        ...characters.filter(({offsetX}) => offsetX >= span.endX),
+      ];
     }
-    if (
-      findMatches(condensed, FIELD_TEXT_PATTERN)
-        .flat()
-        .every(({probability}) => probability >= MIN_CERTAIN_PROBABILITY)
-    ) {
-      return condensed;
-    }
-    const expanded = await recognizeAtScale(image, region, EXPANDED_WIDTH_SCALE);
-    return meanBy(expanded, 'probability') >= meanBy(condensed, 'probability') ? expanded : condensed;
+    return correctDigits(characters, region);
   };
 }

@@ -7,7 +7,7 @@ const WHOLE_NUMBER_PATTERN = /(?<![\d,.])(?:\d{1,3}(?:,\d{3})+|\d{1,6}(?:\.\d{1,
 const MIN_DIGIT_PROBABILITY = 0.9;
 
 // Relative to the height of the line's region.
-const SEARCH_DISTANCE = 2;
+const SEARCH_DISTANCE = 1.6;
 const MAX_DIGIT_PITCH = 0.85;
 const END_MARGIN = 0.5;
 
@@ -22,7 +22,7 @@ function isCredibleNumber(characters: RecognizedCharacter[], regionHeight: numbe
 export async function completeNumber(recognizeRegion: RecognizeRegion, line: RecognizedLine): Promise<RecognizedLine> {
   const text = joinCharacters(line.characters);
   const {width, height} = line.region;
-  const searchStartX = -width / 2 - (/^.?\d/.test(text) ? SEARCH_DISTANCE * height : 0);
+  const searchStartX = -width / 2 - (/^.?\d(?!房)/.test(text) ? SEARCH_DISTANCE * height : 0);
   const searchEndX = width / 2 + (/\d[^\p{Script=Han}]?$/u.test(text) ? SEARCH_DISTANCE * height : 0);
   if (searchEndX - searchStartX === width) {
     return line;

@@ -10,6 +10,7 @@ import {readSmallUnit} from './read-small-unit.ts';
 const MIN_HEADLINE_HEIGHT_RATIO = 1.3;
 /** The size of the square in which two readings are the same glyph, relative to the lower of their lines. */
 const GLYPH_SIZE_RATIO = 0.6;
+const MAX_SHARED_END_DISTANCE = 0.5;
 const MIN_LABEL_PROBABILITY = 0.6;
 
 /** Returns the distance from `character` to the nearer end of its line, in line heights. */
@@ -31,10 +32,11 @@ function removeSharedGlyphs({region, characters}: RecognizedLine, lines: Recogni
       )
     );
   }
-  const otherLines = lines.filter((line) => line.region !== region);
+  const adjacentLines = lines.filter((line) => !containsCenter(region, line.region));
   const ownCharacters = characters.filter(
     (character) =>
-      getEndDistance(character, region) > 1 || !otherLines.some((other) => belongsToLine(character, other)),
+      getEndDistance(character, region) > MAX_SHARED_END_DISTANCE ||
+      !adjacentLines.some((other) => belongsToLine(character, other)),
   );
   return {region, characters: ownCharacters};
 }

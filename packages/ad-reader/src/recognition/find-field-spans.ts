@@ -1,0 +1,46 @@
+import type {TextRegion} from '../text-region.ts';
+import {findMatches, type RecognizedCharacter} from './decode-frames.ts';
+
+/** A part of a line, as offsets from the center of its region. */
+export interface Span {
+  startX: number;
+  endX: number;
+}
+
+/** A number that can be a price, area, floor or age: not a room count, a lane, a duration or a part of a link. */
+const NUMBER_PATTERN = /(?<![a-z][./]|[\d,.])\d[\d,.]*(?![\d,.]| ?[房廳衛巷號分小人個公])/g;
+const TOPONYM_PATTERN = /.{1,3}[區鄉鎮市路街道段]/g;
+const MIN_CERTAIN_PROBABILITY = 0.85;
+/** Relative to the line's height. Glyph positions are too coarse to cut between glyphs that are closer together. */
+const MIN_CUT_PITCH = 0.6;
+
+/** Returns the disjoint spans of a line that hold a number or an uncertain district or road, in reading order. */
+export function findFieldSpans(characters: RecognizedCharacter[], {width, height}: TextRegion): Span[] {
+  const uncertainToponyms = findMatches(characters, TOPONYM_PATTERN).filter((toponym) =>
+    toponym.some(({probability}) => probability < MIN_CERTAIN_PROBABILITY),
+  );
+  const fieldCharacters = new Set([...findMatches(characters, NUMBER_PATTERN), ...uncertainToponyms].flat());
+  const glyphs = characters.filter(({text}) => text !== ' ');
+  const spans: Span[] = [];
+  let startX = -width / 2;
+  let hasField = false;
+  for (const [index, glyph] of glyphs.entries()) {
+    const next = glyphs[index + 1];
+    hasField ||= fieldCharacters.has(glyph);
+    const isInseparable =
+      next &&
+      (fieldCharacters.has(glyph) ||
+        fieldCharacters.has(next) ||
+        next.offsetX - glyph.offsetX < MIN_CUT_PITCH * height);
+    if (isInseparable) {
+      continue;
+    }
+    const endX = next ? (glyph.offsetX + next.offsetX) / 2 : width / 2;
+    if (hasField) {
+      spans.push({startX, endX});
+    }
+    startX = endX;
+    hasField = false;
+  }
+  return spans;
+}

@@ -106,7 +106,7 @@ test('an edit of a removed save does not overwrite a later save', async () => {
 });
 
 test('a replayed removal leaves a later save', async () => {
-  const removalUrl = `/v1/notes/${note.id}/save?baseRevision=1&mutationId=${randomUUID()}`;
+  const removalUrl = `/v1/notes/${note.id}/save?mutationId=${randomUUID()}`;
   await reader.saveNote(note.id);
   await reader.fetchBody('DELETE', removalUrl);
   await reader.saveNote(note.id, {memo: 'Later'});
@@ -114,6 +114,15 @@ test('a replayed removal leaves a later save', async () => {
   await reader.fetchBody('DELETE', removalUrl);
 
   expect(await reader.listSaves()).toMatchObject([{memo: 'Later'}]);
+});
+
+test('a replayed removal with baseRevision is answered with the later save', async () => {
+  const removalUrl = `/v1/notes/${note.id}/save?baseRevision=1&mutationId=${randomUUID()}`;
+  await reader.saveNote(note.id);
+  await reader.fetchBody('DELETE', removalUrl);
+  await reader.saveNote(note.id, {memo: 'Later'});
+
+  expect(await reader.request('DELETE', removalUrl)).toMatchObject({status: 409, body: {save: {memo: 'Later'}}});
 });
 
 test('a stale removal does not erase a newer memo', async () => {

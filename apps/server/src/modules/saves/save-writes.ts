@@ -43,12 +43,13 @@ export function removeSave(
     if (!(await lockNote(transaction, noteId))) {
       return;
     }
-    if (mutationId !== undefined && !(await recordMutation(transaction, request, mutationId))) {
-      return;
-    }
+    // This applies to a replay too: the conflict is how the client learns of a later save.
     const save = await findSave(transaction, request);
     if (save && baseRevision !== undefined) {
       requireRevision(save, baseRevision);
+    }
+    if (mutationId !== undefined && !(await recordMutation(transaction, request, mutationId))) {
+      return;
     }
     await transaction.deleteFrom('saves').where('userId', '=', userId).where('noteId', '=', noteId).execute();
   });

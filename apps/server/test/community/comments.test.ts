@@ -27,6 +27,7 @@ test('lists comments newest first, across pages', async () => {
 
 test.for([
   ['required', '\u3000\n'],
+  ['required', '\u200B'],
   ['too_long', '字'.repeat(501)],
 ])('refuses text with the field error %s', async ([errorCode, text]) => {
   expect(await reader.request('PUT', getCommentUrl(), {text})).toMatchObject(

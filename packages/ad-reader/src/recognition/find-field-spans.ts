@@ -8,7 +8,7 @@ export interface Span {
 }
 
 /** A number that can be a price, area, floor or age: not a room count, a lane, a duration or a part of a link. */
-const NUMBER_PATTERN = /(?<![a-z][./]|[\d,.])\d[\d,.]*(?![\d,.]| ?[房廳衛巷號分小人個公])/g;
+const NUMBER_PATTERN = /(?<![a-z][./]|\d)(?!\d{1,3} ?[房廳衛巷分小人個公])\d[\d,.]*/g;
 const TOPONYM_PATTERN = /.{1,3}[區鄉鎮市路街道段]/g;
 const MIN_CERTAIN_PROBABILITY = 0.85;
 /** Relative to the line's height. Glyph positions are too coarse to cut between glyphs that are closer together. */

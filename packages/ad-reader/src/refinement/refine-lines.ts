@@ -49,7 +49,10 @@ function removeIllegibleLabel({region, characters}: RecognizedLine): RecognizedL
 }
 
 function isFragmentOf(fragment: RecognizedLine, line: RecognizedLine): boolean {
-  return containsCenter(line.region, fragment.region) && /^[\d,.]+$/.test(joinCharacters(fragment.characters));
+  const isInside = fragment.region.width < line.region.width && containsCenter(line.region, fragment.region);
+  return (
+    isInside && /^[\d,.]+$/.test(joinCharacters(fragment.characters)) && /\d/.test(joinCharacters(line.characters))
+  );
 }
 
 /** Corrects the faults that come from the detector's choice of where lines start and end. */
@@ -57,8 +60,9 @@ export async function refineLines(
   recognizeRegion: RecognizeRegion,
   detectedLines: RecognizedLine[],
 ): Promise<RecognizedLine[]> {
-  let lines = detectedLines
-    .map((line) => removeSharedGlyphs(line, detectedLines))
+  const wholeLines = detectedLines.filter((line) => !detectedLines.some((other) => isFragmentOf(line, other)));
+  let lines = wholeLines
+    .map((line) => removeSharedGlyphs(line, wholeLines))
     .filter(({characters}) => characters.length > 0);
   const bodyHeight = calculateQuantile(
     lines.map(({region}) => region.height),

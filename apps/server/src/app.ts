@@ -6,6 +6,7 @@ import {migrateDatabase} from './database/migrate.ts';
 import type {Dependencies, Services} from './dependencies.ts';
 import type {App} from './http/app-type.ts';
 import {registerErrorHandlers, sendRouterError} from './http/error-handler.ts';
+import {registerJsonParser} from './http/json-body.ts';
 import {registerOpenApi} from './http/openapi.ts';
 import {registerRateLimits} from './http/rate-limits.ts';
 import {compileSerializer, compileValidator} from './http/schema-compilers.ts';
@@ -96,6 +97,7 @@ async function startServices(app: App, dependencies: Dependencies): Promise<Serv
 async function registerRoutes(app: App, services: Services): Promise<void> {
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(compileSerializer);
+  registerJsonParser(app);
   app.decorateRequest('userId', '');
   registerErrorHandlers(app, services.errorReporter);
   await app.register(helmet);

@@ -28,7 +28,7 @@ export interface JobQueue {
     transaction: DatabaseTransaction,
     definition: JobDefinition<Data>,
     data: Data,
-    options?: Pick<SendOptions, 'id' | 'startAfter'>,
+    options?: Pick<SendOptions, 'id' | 'priority' | 'startAfter'>,
   ): Promise<void>;
   startWorkers(definitions: readonly JobDefinition[], services: Services): Promise<void>;
   /** Waits for the running jobs. */

@@ -45,6 +45,7 @@ const ACCOUNT_ROUTES = {
   'GET /v1/feed': [200, 200, 200],
   'PUT /v1/imports/:jobId': [200, 404, 404],
   'GET /v1/imports/:jobId': [200, 404, 404],
+  'DELETE /v1/imports/:jobId': [204, 404, 404],
   'GET /v1/prices/reference': [200, 200, 200],
 };
 

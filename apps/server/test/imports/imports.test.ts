@@ -167,9 +167,18 @@ describe('upload', () => {
     ['a HEIC image', () => heicImage],
     ['a CMYK JPEG', () => sharp(image).toColourspace('cmyk').jpeg().toBuffer()],
     ['a transparent PNG', () => createImage(270, 480).ensureAlpha(0).png().toBuffer()],
+    ['a PNG with trailing data', () => Buffer.concat([image, Buffer.from('vendor trailer')])],
     ['a scrolling screenshot', () => createImage(1170, 12_000).png().toBuffer()],
   ])('accepts %s', async (_description, createUpload) => {
     expect(await runImport(user, await createUpload())).toMatchObject({state: 'done'});
+  });
+
+  test.each(['jpeg', 'png'])('does not decode a complete %s file in the API process', async (format) => {
+    using decodeImage = vi.spyOn(server.services.imageDecoder, 'decodeImage');
+
+    await runImport(user, await createImage().toFormat(format).toBuffer());
+
+    expect(decodeImage).not.toHaveBeenCalled();
   });
 
   test.each([
@@ -192,6 +201,7 @@ describe('upload', () => {
   test.each([
     ['GET', undefined],
     ['PUT', image],
+    ['DELETE', undefined],
   ])("answers %s of another user's import with 404", async (method, body) => {
     const {id} = await runImport(await server.signIn(), image);
 

@@ -3,12 +3,15 @@ import {InvalidImageError} from '@viewing-notes/ad-reader/image/inspect-image';
 import {IMPORT_TIMEOUT_MS} from '@viewing-notes/domain/api/imports';
 import {isListingFound} from '@viewing-notes/domain/listing/listing-fields';
 import {sql} from 'kysely';
+import noop from 'lodash/noop.js';
 import type {Services} from '../../dependencies.ts';
 import type {JobDefinition} from '../../jobs/job-queue.ts';
 import {findPendingImport, saveImportResult, type ImportResult, type PendingImport} from './import-queries.ts';
 import {parseReaderPayload} from './parse-reader-payload.ts';
 
 const IMPORT_RETENTION = '24 hours';
+// An abort restarts the reader process, which takes longer than finishing a read of less than this interval.
+const CANCELLATION_CHECK_INTERVAL_MS = 2000;
 
 export const READ_IMPORT_JOB: JobDefinition<{importId: string}> = {
   name: 'read-import',
@@ -16,7 +19,8 @@ export const READ_IMPORT_JOB: JobDefinition<{importId: string}> = {
   async run(services, {data: {importId}}) {
     const pendingImport = await findPendingImport(services.database, importId);
     if (pendingImport) {
-      await saveImportResult(services.database, importId, await readListing(services, pendingImport));
+      using monitor = monitorImport(services, pendingImport);
+      await saveImportResult(services.database, importId, await readListing(services, pendingImport, monitor.signal));
     }
   },
 };
@@ -39,15 +43,37 @@ export const DELETE_EXPIRED_IMPORTS_JOB: JobDefinition = {
   },
 };
 
+/** `signal` aborts at the import's deadline, or once a request to any replica has cancelled it. */
+function monitorImport({database}: Services, {id, remainingMs}: PendingImport): Disposable & {signal: AbortSignal} {
+  const controller = new AbortController();
+  async function abortUnlessPending(): Promise<void> {
+    if (!(await findPendingImport(database, id))) {
+      controller.abort(new Error('The import is no longer pending'));
+    }
+  }
+  const deadlineTimer = setTimeout(() => controller.abort(), remainingMs);
+  const cancellationTimer = setInterval(() => abortUnlessPending().catch(noop), CANCELLATION_CHECK_INTERVAL_MS);
+  return {
+    signal: controller.signal,
+    [Symbol.dispose]() {
+      clearTimeout(deadlineTimer);
+      clearInterval(cancellationTimer);
+    },
+  };
+}
+
 /** Never rejects, so that the queue does not retry an image that crashed the reader. */
-async function readListing(services: Services, {userId, imagePath, remainingMs}: PendingImport): Promise<ImportResult> {
-  const deadlineSignal = AbortSignal.timeout(remainingMs);
+async function readListing(
+  services: Services,
+  {userId, imagePath}: PendingImport,
+  signal: AbortSignal,
+): Promise<ImportResult> {
   try {
-    const payload = await services.imageReader.readImage(services.storage.getAbsolutePath(imagePath), deadlineSignal);
+    const payload = await services.imageReader.readImage(services.storage.getAbsolutePath(imagePath), signal);
     const extracted = parseReaderPayload(payload);
     return isListingFound(extracted) ? {state: 'done', extracted} : {state: 'failed', error: 'no_listing'};
   } catch (error) {
-    if (deadlineSignal.aborted) {
+    if (signal.aborted) {
       return {state: 'failed', error: 'timeout'};
     }
     if (error instanceof InvalidImageError) {

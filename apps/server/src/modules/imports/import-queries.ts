@@ -6,7 +6,8 @@ import {HttpError} from '../../http/http-error.ts';
 // Deadlines use PostgreSQL's clock, which all replicas share.
 const currentTime = sql<Date>`clock_timestamp()`;
 const newDeadline = sql<Date>`${currentTime} + ${IMPORT_TIMEOUT_MS} * interval '1 millisecond'`;
-const isImportOverdue = sql<boolean>`(state in ('uploading', 'reading') and deadline_at <= ${currentTime})`;
+const isImportUnfinished = sql<boolean>`state in ('uploading', 'reading')`;
+const isImportOverdue = sql<boolean>`(${isImportUnfinished} and deadline_at <= ${currentTime})`;
 
 export interface ImportKey {
   id: string;
@@ -42,6 +43,17 @@ export async function markImportAsReading(transaction: DatabaseTransaction, {id,
   return numUpdatedRows > 0;
 }
 
+export async function countUnfinishedImports(transaction: DatabaseTransaction, userId: string): Promise<number> {
+  const {importCount} = await transaction
+    .selectFrom('importJobs')
+    .select(({fn}) => fn.countAll<number>().as('importCount'))
+    .where('userId', '=', userId)
+    .where(isImportUnfinished)
+    .where('deadlineAt', '>', currentTime)
+    .executeTakeFirstOrThrow();
+  return importCount;
+}
+
 /** Enforces the deadline on each read, so that it also holds when the worker has crashed. */
 export async function getImport(database: Database, {id, userId}: ImportKey): Promise<ImportJob> {
   const {isOverdue, ...job} = await database
@@ -57,7 +69,7 @@ export async function getImport(database: Database, {id, userId}: ImportKey): Pr
   return getImport(database, {id, userId});
 }
 
-/** Resolves with undefined when the import has finished, is overdue or was deleted with its account. */
+/** Resolves with undefined when the import has finished, is overdue, or was cancelled or deleted. */
 export async function findPendingImport(database: Database, id: string): Promise<PendingImport | undefined> {
   await failOverdueImport(database, id);
   return database
@@ -69,9 +81,9 @@ export async function findPendingImport(database: Database, id: string): Promise
     .executeTakeFirst();
 }
 
-/** The first result is final: a read that ends after its timeout was recorded changes nothing. */
+/** The first result is final: a read that ends after a timeout or a cancellation changes nothing. */
 export async function saveImportResult(database: Database, id: string, result: ImportResult): Promise<void> {
-  await database.updateTable('importJobs').set(result).where('id', '=', id).where('state', '=', 'reading').execute();
+  await database.updateTable('importJobs').set(result).where('id', '=', id).where(isImportUnfinished).execute();
 }
 
 async function failOverdueImport(database: Database, id: string): Promise<void> {

@@ -7,14 +7,25 @@ import type {App} from '../../http/app-type.ts';
 import {HttpError} from '../../http/http-error.ts';
 import {IMAGE_REQUEST_SCHEMA, registerImageUploadRoutes} from '../../http/image-body.ts';
 import {RATE_LIMITS} from '../../http/rate-limits.ts';
+import {NO_CONTENT_RESPONSE} from '../../http/schema-compilers.ts';
 import {getImportImagePath} from '../../storage/storage-paths.ts';
 import {runUserTransaction} from '../users/user-transaction.ts';
 import {READ_IMPORT_JOB} from './import-jobs.ts';
-import {getImport, insertImport, markImportAsReading, type ImportKey} from './import-queries.ts';
+import {
+  countUnfinishedImports,
+  getImport,
+  insertImport,
+  markImportAsReading,
+  saveImportResult,
+  type ImportKey,
+} from './import-queries.ts';
 
 const TRIAL_DECODE_EDGE_LENGTH = 256;
+/** JPEG's EOI marker, and the type and checksum of PNG's IEND chunk. */
+const END_MARKERS = {jpeg: Buffer.from('ffd9', 'hex'), png: Buffer.from('49454e44ae426082', 'hex')};
 
-const importSchema = {params: z.object({jobId: idSchema}), response: {200: importJobSchema}};
+const importParamsSchema = z.object({jobId: idSchema});
+const importSchema = {params: importParamsSchema, response: {200: importJobSchema}};
 
 export function registerImportRoutes(app: App, services: Services): void {
   async function requireImportEnabled(): Promise<void> {
@@ -45,12 +56,25 @@ export function registerImportRoutes(app: App, services: Services): void {
     {preValidation: requireImportEnabled, schema: {summary: 'Get the state of an import', ...importSchema}},
     ({params, userId}) => getImport(services.database, {id: params.jobId, userId}),
   );
+
+  app.delete(
+    '/v1/imports/:jobId',
+    {schema: {summary: 'Cancel an unfinished import', params: importParamsSchema, response: NO_CONTENT_RESPONSE}},
+    async ({params, userId}, reply) => {
+      const {id} = await getImport(services.database, {id: params.jobId, userId});
+      await saveImportResult(services.database, id, {state: 'failed', error: 'cancelled'});
+      return reply.code(204).send(null);
+    },
+  );
 }
 
-/** A trial decode finds truncation. It takes seconds for HEIC, so the job reports a corrupt HEIC image instead. */
+/**
+ * Decoding competes with requests for the CPU, so this process decodes only a file that looks truncated. The job
+ * reports any other corruption.
+ */
 async function validateImage({imageDecoder}: Services, image: Buffer): Promise<void> {
   const {format} = await inspectImage(image);
-  if (format !== 'heic') {
+  if (format !== 'heic' && !image.subarray(-END_MARKERS[format].length).equals(END_MARKERS[format])) {
     await imageDecoder.decodeImage(image, TRIAL_DECODE_EDGE_LENGTH);
   }
 }
@@ -62,7 +86,9 @@ async function startImport({database, storage, jobQueue}: Services, key: ImportK
   await runUserTransaction(database, key.userId, async (transaction) => {
     if (await markImportAsReading(transaction, key)) {
       await storage.writeFile(imagePath, image);
-      await jobQueue.enqueueJob(transaction, READ_IMPORT_JOB, {importId: key.id});
+      // Every user's first import is read before any user's second, so that a burst delays only its sender.
+      const priority = -(await countUnfinishedImports(transaction, key.userId));
+      await jobQueue.enqueueJob(transaction, READ_IMPORT_JOB, {importId: key.id}, {priority});
     }
   });
 }

@@ -178,6 +178,20 @@ describe('the job', () => {
     expect(revokeRefreshToken).toHaveBeenCalledExactlyOnceWith('refresh-first-code', 'fake-client');
   });
 
+  test.each(['mei@privaterelay.appleid.com', 'mei@private.icloud.com'])(
+    'mails the relay address %s before it revokes the Apple token',
+    async (email) => {
+      await server.runSql('UPDATE users SET email = $1 WHERE id = $2', [email, user.id]);
+
+      await deleteAccount();
+      await waitUntil(() => sendMail.mock.calls.length > 0);
+      await server.runSql(`UPDATE pgboss.job SET start_after = now() WHERE name = 'revoke-apple-token'`);
+      await waitForDeletionJobs();
+
+      expect(revokeRefreshToken).toHaveBeenCalledAfter(sendMail);
+    },
+  );
+
   test('contacts no provider for a Google account without an email address', async () => {
     await server.runSql('UPDATE users SET email = NULL WHERE id = $1', [otherUser.id]);
 
@@ -247,6 +261,18 @@ describe('provider failures', () => {
 
     expect(sendMail).toHaveResolvedTimes(1);
     expect(revokeRefreshToken).toHaveResolvedTimes(1);
+  });
+
+  test("a retried revocation does not end the Apple authorization of the same person's new account", async () => {
+    revokeRefreshToken.mockImplementationOnce(async () => {
+      await signInWithApple('second-code');
+      throw new ProviderUnavailableError('Apple is unreachable');
+    });
+
+    await deleteAccount();
+    await waitForDeletionJobs();
+
+    expect(revokeRefreshToken).not.toHaveResolved();
   });
 
   test('a rejected address is erased without a retry', async () => {

@@ -53,10 +53,19 @@ export const SEND_DELETION_MAIL_JOB: JobDefinition<{recipient: string}> = {
   },
 };
 
-export const REVOKE_APPLE_TOKEN_JOB: JobDefinition<{clientId: string; encryptedToken: string}> = {
+export const REVOKE_APPLE_TOKEN_JOB: JobDefinition<{subject: string; clientId: string; encryptedToken: string}> = {
   name: 'revoke-apple-token',
   queueOptions: buildRetryOptions(PROVIDER_RETRY_DAYS),
-  async run({appleTokenClient, tokenCipher}, {data: {clientId, encryptedToken}}) {
-    await appleTokenClient.revokeRefreshToken(await tokenCipher.decryptToken(encryptedToken), clientId);
+  async run({database, appleTokenClient, tokenCipher}, {data: {subject, clientId, encryptedToken}}) {
+    // Apple ends the subject's whole authorization, which a new account shares until its own deletion revokes it.
+    const newAccount = await database
+      .selectFrom('users')
+      .select('id')
+      .where('authProvider', '=', 'apple')
+      .where('providerSubject', '=', subject)
+      .executeTakeFirst();
+    if (!newAccount) {
+      await appleTokenClient.revokeRefreshToken(await tokenCipher.decryptToken(encryptedToken), clientId);
+    }
   },
 };

@@ -1,7 +1,11 @@
-import {sql} from 'kysely';
+import {type NotNull, sql} from 'kysely';
 import type {Services} from '../../dependencies.ts';
 import {lockCaller} from '../users/user-transaction.ts';
 import {ERASE_ACCOUNT_JOB, REVOKE_APPLE_TOKEN_JOB} from './account-deletion-jobs.ts';
+
+// A Hide My Email address belongs to the Apple authorization, so the confirmation must arrive before the revocation.
+const RELAY_ADDRESS_PATTERN = /@(privaterelay\.appleid|private\.icloud)\.com$/i;
+const RELAY_REVOCATION_DELAY_SECONDS = 300;
 
 /**
  * In one transaction, hides the user's content, ends the sessions, detaches the provider identity and queues the
@@ -13,6 +17,12 @@ export async function requestAccountDeletion(
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     await lockCaller(transaction, userId, 'exclusive');
+    const {subject, email} = await transaction
+      .selectFrom('users')
+      .select(['providerSubject as subject', 'email'])
+      .where('id', '=', userId)
+      .$narrowType<{subject: NotNull}>()
+      .executeTakeFirstOrThrow();
     // Setting deletedAt fires the trigger that unlists the user's notes and comments.
     await transaction
       .updateTable('users')
@@ -26,8 +36,9 @@ export async function requestAccountDeletion(
       .where('userId', '=', userId)
       .returning(['clientId', 'encryptedToken'])
       .execute();
+    const startAfter = RELAY_ADDRESS_PATTERN.test(email ?? '') ? RELAY_REVOCATION_DELAY_SECONDS : 0;
     for (const appleToken of appleTokens) {
-      await jobQueue.enqueueJob(transaction, REVOKE_APPLE_TOKEN_JOB, appleToken);
+      await jobQueue.enqueueJob(transaction, REVOKE_APPLE_TOKEN_JOB, {subject, ...appleToken}, {startAfter});
     }
     await jobQueue.enqueueJob(transaction, ERASE_ACCOUNT_JOB, {userId});
   });

@@ -3,7 +3,6 @@ import * as z from 'zod';
 import {ProviderUnavailableError, RecipientRejectedError, type Mailer} from './provider-types.ts';
 import {redactError} from './redact-error.ts';
 
-const IMPLICIT_TLS_PORT = 465;
 const TIMEOUT_MS = 15_000;
 
 /**
@@ -18,17 +17,19 @@ const recipientRejectionSchema = z.object({
 export interface SmtpOptions {
   host: string;
   port: number;
+  /** Whether the connection starts with TLS. Otherwise STARTTLS is required. */
+  isImplicitTls: boolean;
   user: string | undefined;
   password: string | undefined;
   sender: {name: string; address: string};
 }
 
-/** Port 465 uses implicit TLS, and any other port requires STARTTLS. The certificate is always verified. */
-export function createSmtpMailer({host, port, user, password, sender}: SmtpOptions): Mailer {
+/** Sends only over TLS with a verified certificate. */
+export function createSmtpMailer({host, port, isImplicitTls, user, password, sender}: SmtpOptions): Mailer {
   const transport = createTransport({
     host,
     port,
-    secure: port === IMPLICIT_TLS_PORT,
+    secure: isImplicitTls,
     requireTLS: true,
     tls: {rejectUnauthorized: true},
     auth: user === undefined ? undefined : {user, pass: password},

@@ -11,6 +11,8 @@ import {createFileStorage} from '../storage/file-storage.ts';
 import {buildDatabaseConnectionConfig} from './database-connection.ts';
 import type {Settings} from './settings.ts';
 
+const SMTP_IMPLICIT_TLS_PORT = 465;
+
 export function createProductionDependencies(settings: Settings, errorReporter: ErrorReporter): Dependencies {
   const {TLS_CERTIFICATE_FILE: cert, TLS_PRIVATE_KEY_FILE: key} = settings;
   return {
@@ -38,6 +40,7 @@ export function createProductionDependencies(settings: Settings, errorReporter: 
     mailer: createSmtpMailer({
       host: settings.SMTP_HOST,
       port: settings.SMTP_PORT,
+      isImplicitTls: settings.SMTP_PORT === SMTP_IMPLICIT_TLS_PORT,
       user: settings.SMTP_USER,
       password: settings.SMTP_PASSWORD,
       sender: {name: settings.OPERATOR_NAME, address: settings.OPERATOR_EMAIL},

@@ -108,8 +108,11 @@ test('reports and logs a database error with the user ID and no other user data'
   );
 
   const {reports} = deployment.bugsnagServer;
-  await waitUntil(() => reports.length > 0 && server.getOutput().includes('refused_title'));
-  expect(reports).toMatchObject([{events: [{context: 'PUT /v1/notes/:noteId', user: {id: user.id}}]}]);
+  const report = await waitUntil(() =>
+    reports.find((candidate) => JSON.stringify(candidate).includes('refused_title')),
+  );
+  await waitUntil(() => server.getOutput().includes('refused_title'));
+  expect(report.events).toEqual([expect.objectContaining({context: 'PUT /v1/notes/:noteId', user: {id: user.id}})]);
   for (const secret of [privateText, user.sessionToken, user.subject]) {
     expect(JSON.stringify(reports) + server.getOutput()).not.toContain(secret);
   }

@@ -7,6 +7,10 @@ import {SMTP_ACCOUNT, startSmtpServer} from '../support/smtp-server.ts';
 import {createTlsCertificate} from '../support/tls-certificate.ts';
 
 const MESSAGE = {recipient: 'mei@example.com', subject: 'Account deleted', text: 'Goodbye'};
+const TLS_MODES = [
+  ['STARTTLS', false],
+  ['implicit TLS', true],
+];
 
 let trustedCertificate;
 
@@ -15,11 +19,14 @@ beforeAll(async () => {
   setDefaultCACertificates([trustedCertificate.cert]);
 });
 
-async function startMailer({certificate = trustedCertificate, ...serverOptions} = {}) {
-  const server = await startSmtpServer(certificate, serverOptions);
+async function startMailer({certificate = trustedCertificate, isImplicitTls = false, ...serverOptions} = {}) {
+  const server = await startSmtpServer(certificate, {secure: isImplicitTls, ...serverOptions});
   onTestFinished(server.stop);
   const sender = {name: 'Operator', address: 'support@notes.example'};
-  return {server, mailer: createSmtpMailer({host: '127.0.0.1', port: server.port, ...SMTP_ACCOUNT, sender})};
+  return {
+    server,
+    mailer: createSmtpMailer({host: '127.0.0.1', port: server.port, isImplicitTls, ...SMTP_ACCOUNT, sender}),
+  };
 }
 
 function startRejectingMailer(responseCode, reply) {
@@ -28,8 +35,8 @@ function startRejectingMailer(responseCode, reply) {
   });
 }
 
-test('sends after STARTTLS and authentication', async () => {
-  const {server, mailer} = await startMailer();
+test.each(TLS_MODES)('authenticates and sends over %s', async (_mode, isImplicitTls) => {
+  const {server, mailer} = await startMailer({isImplicitTls});
 
   await mailer.sendMail(MESSAGE);
 
@@ -50,8 +57,8 @@ test('refuses a server without STARTTLS', async () => {
   expect(server.messages).toEqual([]);
 });
 
-test('refuses a server with an untrusted certificate', async () => {
-  const {server, mailer} = await startMailer({certificate: await createTlsCertificate()});
+test.each(TLS_MODES)('refuses an untrusted certificate over %s', async (_mode, isImplicitTls) => {
+  const {server, mailer} = await startMailer({certificate: await createTlsCertificate(), isImplicitTls});
 
   await expect(mailer.sendMail(MESSAGE)).rejects.toThrow(ProviderUnavailableError);
   expect(server.messages).toEqual([]);

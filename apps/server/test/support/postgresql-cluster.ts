@@ -1,6 +1,6 @@
 import {execFile} from 'node:child_process';
 import {once} from 'node:events';
-import {chown, mkdtemp, rm} from 'node:fs/promises';
+import {chown, mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {createServer} from 'node:net';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
@@ -11,8 +11,8 @@ const runCommand = promisify(execFile);
 const NOBODY = {uid: 65534, gid: 65534};
 const DIRECTORY_PREFIX = '/tmp/postgresql-cluster-';
 
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
+async function findFreePort(host) {
+  const server = createServer().listen(0, host);
   await once(server, 'listening');
   const {port} = server.address();
   await once(server.close(), 'close');
@@ -30,23 +30,30 @@ export async function findPostgresqlBinaryDirectory() {
   }
 }
 
-/** Starts a throwaway PostgreSQL server that a test may stop, unlike the shared one at DATABASE_URL. */
-export async function startPostgresqlCluster(binaryDirectory) {
+/**
+ * Starts a throwaway PostgreSQL server that a test may stop, unlike the shared one at DATABASE_URL. With `certificate`
+ * it offers TLS, and still accepts cleartext.
+ */
+export async function startPostgresqlCluster(binaryDirectory, {host = '127.0.0.1', certificate} = {}) {
   const directory = await mkdtemp(DIRECTORY_PREFIX);
-  const owner = process.getuid() === 0 ? NOBODY : undefined;
-  if (owner) {
-    await chown(directory, owner.uid, owner.gid);
+  const owner = process.getuid() === 0 ? NOBODY : {uid: process.getuid(), gid: process.getgid()};
+  await chown(directory, owner.uid, owner.gid);
+  const dataDirectory = join(directory, 'data');
+  const port = await findFreePort(host);
+  const serverOptions = `-h ${host} -p ${port} -c unix_socket_directories= -c fsync=off -c ssl=${Boolean(certificate)}`;
+
+  async function writeDataFile(name, content) {
+    await writeFile(join(dataDirectory, name), content, {mode: 0o600});
+    await chown(join(dataDirectory, name), owner.uid, owner.gid);
   }
-  const port = await findFreePort();
-  const serverOptions = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c fsync=off`;
 
   function runProgram(name, ...args) {
-    const env = {PATH: process.env.PATH, PGDATA: join(directory, 'data'), LC_ALL: 'C'};
+    const env = {PATH: process.env.PATH, PGDATA: dataDirectory, LC_ALL: 'C'};
     return runCommand(join(binaryDirectory, name), args, {cwd: directory, env, ...owner});
   }
 
   const cluster = {
-    databaseUrl: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    databaseUrl: `postgres://postgres@${host}:${port}/postgres`,
     start: () => runProgram('pg_ctl', 'start', '--wait', '--log=server.log', `--options=${serverOptions}`),
     /** The mode `fast` is a clean shutdown, and `immediate` is a crash that needs recovery. */
     stop: (mode) => runProgram('pg_ctl', 'stop', '--wait', `--mode=${mode}`),
@@ -55,6 +62,10 @@ export async function startPostgresqlCluster(binaryDirectory) {
     },
   };
   await runProgram('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync');
+  if (certificate) {
+    await writeDataFile('server.crt', certificate.cert);
+    await writeDataFile('server.key', certificate.key);
+  }
   await cluster.start();
   return cluster;
 }

@@ -19,7 +19,10 @@ export async function startProductionServer({environment, rootDirectory = proces
   let hasExited = false;
   const exit = once(child, 'close').finally(() => (hasExited = true));
 
-  await waitUntil(() => hasExited || LISTENING_PATTERN.test(output));
+  await waitUntil(() => hasExited || LISTENING_PATTERN.test(output)).catch((cause) => {
+    child.kill('SIGKILL');
+    throw new Error(`The server did not start listening: ${output}`, {cause});
+  });
   if (hasExited) {
     throw new Error(`The server exited with exitCode ${child.exitCode}: ${output}`);
   }

@@ -3,8 +3,8 @@ import {generate} from 'selfsigned';
 const DNS_NAME_TYPE = 2;
 const IP_ADDRESS_TYPE = 7;
 
-/** A self-signed certificate for localhost and 127.0.0.1. */
-export async function createTlsCertificate() {
+/** A self-signed certificate for localhost and `ipAddress`. */
+export async function createTlsCertificate(ipAddress = '127.0.0.1') {
   const pems = await generate([{name: 'commonName', value: 'localhost'}], {
     keyType: 'ec',
     algorithm: 'sha256',
@@ -14,7 +14,7 @@ export async function createTlsCertificate() {
         name: 'subjectAltName',
         altNames: [
           {type: DNS_NAME_TYPE, value: 'localhost'},
-          {type: IP_ADDRESS_TYPE, ip: '127.0.0.1'},
+          {type: IP_ADDRESS_TYPE, ip: ipAddress},
         ],
       },
     ],

@@ -1,9 +1,14 @@
+import {globSync, readFileSync} from 'node:fs';
 import {APPLE_RETURN_PATH, getWebPagePath, WEB_PAGE_NAMES} from '@viewing-notes/domain/api/web-pages';
 import cloneDeepWith from 'lodash/cloneDeepWith.js';
+import difference from 'lodash/difference.js';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {ENGLISH_CONTENT} from '../../src/modules/web-pages/content-en.ts';
 import {TRADITIONAL_CHINESE_CONTENT} from '../../src/modules/web-pages/content-zh-tw.ts';
 import {startTestServer} from '../support/test-server.ts';
+
+/** Text that the pages quote and that is no label of the app. */
+const OTHER_QUOTATIONS = ['we', '我們', 'DELETE', '隱藏我的電子郵件'];
 
 let server;
 
@@ -49,6 +54,20 @@ test('has the same sections and items in both languages', () => {
 
   expect(removeText(TRADITIONAL_CHINESE_CONTENT)).toEqual(removeText(ENGLISH_CONTENT));
 });
+
+test.each([ENGLISH_CONTENT, TRADITIONAL_CHINESE_CONTENT])(
+  'quotes only labels of the app in $languageName',
+  (content) => {
+    const messageSource = globSync('apps/mobile/src/i18n/messages/*.ts')
+      .map((path) => readFileSync(path, 'utf8'))
+      .join();
+    const labels = [content.appName, ...JSON.stringify(content.pages).match(/(?<=[“「])[^”」]+/g)];
+
+    const unknownLabels = labels.filter((label) => !messageSource.includes(`'${label}'`));
+
+    expect(difference(unknownLabels, OTHER_QUOTATIONS)).toEqual([]);
+  },
+);
 
 test("answers Apple's form post without content", async () => {
   const body = new URLSearchParams({state: 'state', code: 'code', id_token: 'token'});

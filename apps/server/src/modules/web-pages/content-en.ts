@@ -43,7 +43,7 @@ const terms: PageContent = {
     {
       heading: 'The service',
       paragraphs: [
-        'The service is provided as it is, and may be interrupted or changed. As far as the law allows, we are not liable for decisions based on it. You can export your notes or delete your account in Profile at any time.',
+        'The service is provided as it is, and may be interrupted or changed. As far as the law allows, we are not liable for decisions based on it. You can export your notes or delete your account in “Profile” at any time.',
         'We publish changes to these terms on this page. The law of Taiwan applies.',
       ],
     },
@@ -60,10 +60,11 @@ const privacy: PageContent = {
       paragraphs: ['We use this data only to run the app, sync your devices and handle reports.'],
       items: [
         'Your account: the identifier and email address from Apple or Google, your display name, avatar and default visibility. We use the address only to verify and confirm account deletion.',
+        'For each device that is signed in, a hash of its session token and when it was last used.',
         'With Apple sign-in, an encrypted token that lets us revoke the sign-in when you delete your account.',
-        'Your notes, public and private, with their photos, addresses, locations and private details. We remove all metadata from photos, including GPS positions.',
+        'Your notes, public and private, with their photos, addresses, locations and private details. We remove all metadata from these photos and your avatar, including GPS positions.',
         'Your likes, comments, saves, memos, reports and blocked users.',
-        'Ad images that you import. Our own server reads them, and deletes them after 24 hours unless you keep one as a photo in a note.',
+        'Ad images that you import, as uploaded, and the values that our own server reads from them. We delete both after 24 hours, apart from what you keep in a note.',
       ],
     },
     {
@@ -78,9 +79,9 @@ const privacy: PageContent = {
     {
       heading: 'What other users never see',
       items: [
-        'Private notes, memos and your email address.',
-        'Even on a public note: the imported ad image, checklist answers, status, contact details, listing link, your offer and private remarks.',
-        'Drafts, which never leave your phone.',
+        'Private notes, private memos and your email address.',
+        'Even on a public note: the imported ad image, “Checklist”, “Status”, and “Private details”: “Contact”, “Listing link”, “My offer” and “Private remarks”.',
+        'Drafts. They stay on your phone and, on an iPhone, in its backups.',
       ],
     },
     {
@@ -94,21 +95,22 @@ const privacy: PageContent = {
       items: [
         'Apple or Google, to sign you in.',
         'Our hosting and mail providers, to store data and send the deletion confirmation. They may be outside Taiwan.',
-        'Bugsnag, which receives crash reports with your random user ID, device model, and system and app versions. Reports contain no name, email address or note content.',
+        'Bugsnag, which receives crash reports with your random user ID, the system and app versions, and your device’s model and state, such as its language and free memory. Reports contain no name, email address or note content.',
         'Our staff, who can access the database and do so only to run the service, review reports or comply with the law.',
       ],
     },
     {
       heading: 'Security and retention',
       paragraphs: [
-        'All data is encrypted in transit. The server uses your IP address to limit request rates, and does not store it with your account.',
+        'All data is encrypted in transit. The server uses your IP address to limit request rates, and does not store or log it.',
         'We keep your data until you delete it. A deleted account is erased within 24 hours, and disappears from backups within 30 days.',
+        'Afterwards we keep its random user ID in logs and crash reports until they expire. We also keep its session hashes, linked to no one, for up to two years, so that a phone that comes back online erases its copy.',
       ],
     },
     {
       heading: 'Your rights',
       paragraphs: [
-        'Under Taiwan’s Personal Data Protection Act, you can review, copy, correct and delete your data, and ask us to stop collecting or using it. Edit your notes in the app, export them or delete your account in Profile, or write to us.',
+        'Under Taiwan’s Personal Data Protection Act, you can review, copy, correct and delete your data, and ask us to stop collecting or using it. Edit your notes in the app, export them or delete your account in “Profile”, or write to us.',
       ],
     },
   ],
@@ -139,7 +141,7 @@ const support: PageContent = {
     {
       heading: 'A note or comment is abusive, or is about me',
       paragraphs: [
-        'Use Report on the note or comment. You can also block its author. If you have no account, write to us with the note’s title and district.',
+        'Use “Report” on the note or comment. You can also block its author. If you have no account, write to us with the note’s title and district.',
       ],
     },
     {
@@ -164,7 +166,7 @@ const deleteAccount: PageContent = {
   sections: [
     {
       heading: 'In the app',
-      steps: ['Open Profile.', 'Tap “Delete account”.', 'Type DELETE and confirm.'],
+      steps: ['Open “Profile”.', 'Tap “Delete account”.', 'Type DELETE and confirm.'],
     },
     {
       heading: 'Without the app',
@@ -177,7 +179,7 @@ const deleteAccount: PageContent = {
       items: [
         'At once, you are signed out on every device, and your public notes and comments disappear.',
         'Within 24 hours, we erase your profile, notes, photos, likes, comments, saves, memos, reports and imported ads.',
-        'We revoke your Apple sign-in and email you a confirmation, and then erase the token and the address.',
+        'We email you a confirmation and revoke your Apple sign-in, unless you have signed in again. Then we erase your address and Apple’s identifier and token. An outage can delay this by about two weeks at most.',
         'Within 30 days, the last backup that contains your data expires.',
       ],
     },
@@ -185,7 +187,7 @@ const deleteAccount: PageContent = {
 };
 
 export const ENGLISH_CONTENT: SiteContent = {
-  appName: 'Apartment Viewing Notes',
+  appName: 'Viewing Notes',
   languageName: 'English',
   contactHeading: 'Contact us',
   operatorLabel: 'Operator: ',

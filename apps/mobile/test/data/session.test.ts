@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {readdirSync, rmSync} from 'node:fs';
 import {join} from 'node:path';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, test, vi} from 'vitest';
 import {NetworkError} from '../../src/data/api/api-errors.ts';
 import {dropResponse, GET_CHANGES, holdResponse, listRoutes, PUT_NOTE} from './support/network-faults.ts';
 import {startBackend} from './support/test-backend.ts';
@@ -78,14 +78,24 @@ describe('a launch', () => {
     expect(listStoredFiles(phone)).toEqual([]);
   });
 
-  test('that cannot read the Keychain erases nothing and can be retried', async () => {
+  test('that cannot read the session keeps it for the next launch', async () => {
     const {phone} = await startWithUnsyncedNote();
-    const {getSecret} = phone.services.secrets;
-    phone.services.secrets.getSecret = () => Promise.reject(new Error('keychain is locked'));
-    await expect(phone.restartApp()).rejects.toThrow('keychain is locked');
+    vi.spyOn(phone.services.secrets, 'getSecret').mockRejectedValueOnce(new Error('Keychain is locked'));
+    await phone.restartApp();
 
-    phone.services.secrets.getSecret = getSecret;
-    await phone.sessions.restoreSession();
+    await phone.restartApp();
+
+    expect(phone.listTitles()).toEqual(['Unsynced']);
+  });
+
+  test('that cannot decrypt the session asks for a sign-in, which reopens the notes', async () => {
+    const {phone} = await startWithUnsyncedNote();
+    vi.spyOn(phone.services.secrets, 'getSecret').mockRejectedValue(new Error('Keystore key is invalid'));
+    await phone.restartApp();
+    expect(phone.sessions.getState().status).toBe('signed_out');
+
+    phone.network.setOnline(true);
+    await phone.signIn();
 
     expect(phone.listTitles()).toEqual(['Unsynced']);
   });

@@ -83,7 +83,10 @@ export function createSessionManager(services: DataServices): SessionManager {
     if (current) {
       return;
     }
-    const session = await readStoredSession(services.secrets);
+    // Android can lose a Keystore key for good. Signing in again replaces the token and reopens the notes.
+    const session = await readStoredSession(services.secrets).catch((error) =>
+      services.crashReports.reportError(error),
+    );
     if (session) {
       await startSession(session, null);
     } else {

@@ -11,7 +11,7 @@ export interface SessionManager {
   /** Returns the same object until the state changes. */
   getState(): SessionState;
   subscribe(onChange: () => void): Unsubscribe;
-  /** Opens the stored session's account without a request. Rejects when the device's storage cannot be read. */
+  /** Opens the stored session's account without a request. Rejects when its database cannot be opened. */
   restoreSession(): Promise<void>;
   /** Resolves without a state change when the user cancels, and rejects when sign-in fails. */
   signIn(provider: AuthProvider): Promise<void>;

@@ -1,5 +1,13 @@
 import {describe, expect, test, vi} from 'vitest';
-import {delayRequest, dropResponse, holdResponse, PUT_SAVE} from './support/network-faults.ts';
+import {
+  createHtmlResponse,
+  delayRequest,
+  DELETE_SAVE,
+  dropResponse,
+  holdResponse,
+  interceptOnce,
+  PUT_SAVE,
+} from './support/network-faults.ts';
 import {startBackend} from './support/test-backend.ts';
 
 const {signInOtherUser, startPhone} = await startBackend();
@@ -191,6 +199,43 @@ describe('removing a save', () => {
     await tablet.syncFully();
 
     expect(tablet.account.saves.listSavedNoteIds()).toEqual([]);
+  });
+
+  test('is undone when another device has synced a memo that this one never showed', async () => {
+    const {phone, tablet, reader, noteId} = await startWithSave();
+    await syncMemo(tablet, noteId, 'Ask about parking');
+
+    phone.account.saves.removeSave(noteId);
+    await phone.waitUntilIdle();
+
+    expect(await reader.listSaves()).toMatchObject([{memo: 'Ask about parking'}]);
+    expect(phone.account.saves.getSave(noteId)).toMatchObject({memo: 'Ask about parking', isPending: false});
+  });
+
+  test('applies after a memo edit whose response was lost', async () => {
+    const {phone, reader, noteId} = await startWithSave();
+    dropResponse(phone.network, PUT_SAVE);
+    await syncMemo(phone, noteId, 'Ask about parking');
+
+    phone.account.saves.removeSave(noteId);
+    await phone.waitUntilIdle();
+
+    expect(await reader.listSaves()).toEqual([]);
+  });
+
+  test('with a retry still receives a save that another device added in between', async () => {
+    const {phone, tablet, noteId} = await startWithSave();
+    interceptOnce(phone.network, DELETE_SAVE, async (_request, forwardRequest) => {
+      await forwardRequest();
+      await syncMemo(tablet, noteId, 'Ask about parking');
+      return createHtmlResponse(504);
+    });
+    phone.account.saves.removeSave(noteId);
+    await phone.waitUntilIdle();
+
+    await phone.syncFully();
+
+    expect(phone.account.saves.getSave(noteId)).toMatchObject({memo: 'Ask about parking'});
   });
 
   test('and adding it again leaves it saved, without the old memo', async () => {

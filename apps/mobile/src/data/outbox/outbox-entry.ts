@@ -21,8 +21,11 @@ export interface OutboxDataByKind {
   deletion: null;
   upload: {photoId: string};
   save: MergeableEdit<string>;
-  /** `unansweredWrite` is resent first, so that a delayed copy of it cannot recreate the save. */
-  save_removal: {mutationId: string; unansweredWrite: SaveWrite | null};
+  /**
+   * `baseRevision` is the revision of the memo that the user saw. `unansweredWrite` is resent first, so that a delayed
+   * copy of it cannot recreate the save.
+   */
+  save_removal: {mutationId: string; baseRevision: number; unansweredWrite: SaveWrite | null};
   profile: ProfileUpdate;
 }
 

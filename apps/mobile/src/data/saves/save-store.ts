@@ -92,7 +92,8 @@ function removeSave(database: Database, noteId: string): void {
     ? {mutationId: edit.sent.mutationId, baseRevision: edit.baseRevision, memo: edit.sent.value}
     : null;
   if (save && (save.revision > 0 || unansweredWrite)) {
-    insertEntry(database, noteId, 'save_removal', {mutationId: createId(), unansweredWrite});
+    const baseRevision = edit?.baseRevision ?? save.revision;
+    insertEntry(database, noteId, 'save_removal', {mutationId: createId(), baseRevision, unansweredWrite});
   }
   deleteEntries(database, noteId, ['save']);
   deleteSaveRow(database, noteId);

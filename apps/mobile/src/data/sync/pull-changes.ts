@@ -9,7 +9,7 @@ import {deleteSaveRow, readSave, writeSave} from '../saves/save-rows.ts';
 import {readSetting, writeSetting} from '../settings/setting-rows.ts';
 import {applyNoteTombstone, toNoteContent, toServerState} from './apply-server-note.ts';
 
-/** A full page is several hundred kilobytes, which a weak connection cannot deliver within the default timeout. */
+/** A full page can be several hundred kilobytes, which a weak connection cannot deliver within the default timeout. */
 const PULL_TIMEOUT_MS = 60_000;
 
 /** Each page is committed together with its cursor, so an interrupted pull resumes without a gap. */
@@ -57,7 +57,7 @@ function applyNote(database: Database, serverNote: OwnNote): void {
   });
 }
 
-function applySave(database: Database, noteId: string, serverSave: Save | null): void {
+export function applySave(database: Database, noteId: string, serverSave: Save | null): void {
   if (findEntry(database, noteId, 'save_removal')) {
     return;
   }

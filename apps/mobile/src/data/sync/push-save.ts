@@ -40,19 +40,6 @@ export async function pushSave({database, http, rejections}: AccountContext, ent
   }
 }
 
-export async function pushSaveRemoval(
-  {database, http}: AccountContext,
-  entry: OutboxEntry<'save_removal'>,
-): Promise<void> {
-  const path = `/v1/notes/${entry.recordId}/save`;
-  const {mutationId, unansweredWrite} = entry.data;
-  if (unansweredWrite) {
-    await http.requestJson({method: 'PUT', path, json: unansweredWrite}, saveSchema).catch(returnRefusal);
-  }
-  await http.requestNoContent({method: 'DELETE', path, query: {mutationId}});
-  database.runTransaction(() => deleteEntry(database, entry.id));
-}
-
 /** `serverSave` is null when another device removed the save. An unsent memo then creates it again. */
 function rebaseSave(
   database: Database,

@@ -3,7 +3,7 @@ import mapValues from 'lodash/mapValues.js';
 import {expect} from 'vitest';
 import type {Draft} from '../../../src/data/local-records.ts';
 import type {LoggedRequest} from '../../support/test-network.ts';
-import {getRoute, PUT_NOTE, PUT_PHOTO, PUT_SAVE, PUT_VISIBILITY} from '../support/network-faults.ts';
+import {DELETE_SAVE, getRoute, PUT_NOTE, PUT_PHOTO, PUT_SAVE, PUT_VISIBILITY} from '../support/network-faults.ts';
 import type {TestDevice} from '../support/test-device.ts';
 import {createValueLedger} from './value-ledger.ts';
 import {createVisibilityModel} from './visibility-model.ts';
@@ -109,8 +109,9 @@ export function createSyncModel() {
           note.observeServerNote(await response.json(), requestChoice);
         } else if (route === PUT_SAVE) {
           note.memo.observeServerValues(splitLines((await response.json()).memo));
-        } else if (route === 'DELETE /v1/notes/:id/save') {
-          note.memo.observeServerDeletion();
+        } else if (route === DELETE_SAVE) {
+          const mutationId = new URLSearchParams(request.path.split('?')[1]).get('mutationId');
+          note.memo.observeServerDeletion(mutationId, {isNoteDeleted: note.isDeleted});
         }
       };
     },

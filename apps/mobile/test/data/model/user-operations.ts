@@ -104,8 +104,9 @@ export function createOperationRunner(model: SyncModel, random: SeededRandom) {
       model.notes.get(note.id).memo.recordEdit(device, oldLines, newLines);
     },
     removeSave(device, note) {
+      const oldLines = splitLines(device.account.saves.getSave(note.id)?.memo);
       device.account.saves.removeSave(note.id);
-      model.notes.get(note.id).memo.recordDeletion(device);
+      model.notes.get(note.id).memo.recordEdit(device, oldLines, []);
     },
     toggleConnection: (device) => device.network.setOnline(random.drawChance(70)),
     restartApp(device) {

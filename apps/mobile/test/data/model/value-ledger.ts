@@ -10,6 +10,7 @@ import type {TestDevice} from '../support/test-device.ts';
  */
 export function createValueLedger(fieldName: string, {isSingleValued = false} = {}) {
   const authorByUnsentValue = new Map<string, TestDevice>();
+  const deletionMutationIds = new Set<string>();
   let removedValues: string[] = [];
   let serverValues: string[] = [];
   let formerServerValues: string[] = [];
@@ -37,7 +38,15 @@ export function createValueLedger(fieldName: string, {isSingleValued = false} = 
       formerServerValues.push(...departedValues);
       serverValues = values;
     },
-    observeServerDeletion() {
+    /** A replay of `mutationId` deletes nothing. The deletion of a note may discard values that its user never saw. */
+    observeServerDeletion(mutationId: string, {isNoteDeleted}) {
+      if (deletionMutationIds.has(mutationId)) {
+        return;
+      }
+      deletionMutationIds.add(mutationId);
+      if (!isNoteDeleted) {
+        expect(difference(serverValues, removedValues), `${fieldName} that no user removed`).toEqual([]);
+      }
       serverValues = [];
       formerServerValues = [];
     },

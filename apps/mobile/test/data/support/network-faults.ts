@@ -7,6 +7,7 @@ export const PUT_VISIBILITY = 'PUT /v1/notes/:id/visibility';
 export const PUT_PHOTO = 'PUT /v1/notes/:id/photos/:id';
 export const GET_PHOTO = 'GET /v1/notes/:id/photos/:id';
 export const PUT_SAVE = 'PUT /v1/notes/:id/save';
+export const DELETE_SAVE = 'DELETE /v1/notes/:id/save';
 export const GET_CHANGES = 'GET /v1/me/changes';
 
 export function getRoute({method, path}: LoggedRequest) {

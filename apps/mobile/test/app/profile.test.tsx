@@ -112,6 +112,15 @@ describe('account deletion', () => {
     expect(screen.getByRole('button', {name: 'Delete account'})).toBeDisabled();
   });
 
+  test('links to the deletion page', async () => {
+    const services = await openProfile();
+    await pressButton('Delete account');
+
+    await pressButton('What is deleted, and when');
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(`${services.apiBaseUrl}/delete-account?language=en`);
+  });
+
   test('acceptance check 11: public notes disappear, and signing in again gives an empty account', async () => {
     await openProfile();
 

@@ -33,6 +33,17 @@ test('shows a toast when sign-in fails', async () => {
   await waitFor(() => expect(services.toasts.showToast).toHaveBeenCalledWith('Sign-in failed, try again', 'error'));
 });
 
+test("reports a failure of the provider's SDK", async () => {
+  const services = createDevice();
+  const error = new Error('DEVELOPER_ERROR');
+  services.identity.requestCredential.mockRejectedValue(error);
+  await launchApp(services);
+
+  await pressButton('Sign in with Google');
+
+  await waitFor(() => expect(services.crashReports.reportError).toHaveBeenCalledWith(error));
+});
+
 test('opens the terms in the language of a Chinese device', async () => {
   const services = createDevice();
   services.locale.getLanguageTags.mockReturnValue(['ja-JP', 'zh-Hant-TW', 'en-US']);

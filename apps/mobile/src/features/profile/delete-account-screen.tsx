@@ -11,6 +11,7 @@ import {ScrollScreen} from '../../ui/scroll-screen.tsx';
 import {TextField} from '../../ui/text-field.tsx';
 import {Text} from '../../ui/text.tsx';
 import {useSessionManager} from '../account/account-context.ts';
+import {useOpenWebPage} from '../device/use-open-url.ts';
 import {useErrorToast} from '../errors/use-error-toast.ts';
 
 export function DeleteAccountScreen(): ReactElement {
@@ -18,6 +19,7 @@ export function DeleteAccountScreen(): ReactElement {
   const sessionManager = useSessionManager();
   const isOnline = useIsOnline();
   const showError = useErrorToast();
+  const openWebPage = useOpenWebPage();
   const [confirmationText, setConfirmationText] = useState('');
   const deletion = useMutation({mutationFn: () => sessionManager.deleteAccount(), onError: showError});
   const isConfirmed = normalizeSearchText(confirmationText).trim() === 'delete';
@@ -40,6 +42,7 @@ export function DeleteAccountScreen(): ReactElement {
         isBusy={deletion.isPending}
         onPress={deletion.mutate}
       />
+      <Button variant="text" label={t('deleteAccount.details')} onPress={() => openWebPage('delete-account')} />
     </ScrollScreen>
   );
 }

@@ -9,6 +9,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ApiError, NetworkError} from '../../data/api/api-errors.ts';
 import {usePlatform} from '../../platform/platform-context.ts';
 import {Banner} from '../../ui/banner.tsx';
 import {Icon} from '../../ui/icon.tsx';
@@ -35,7 +36,7 @@ interface SignInScreenProps {
 
 export function SignInScreen({signedOutReason, onSignIn}: SignInScreenProps): ReactElement {
   const {t} = useTranslation(['signIn', 'common']);
-  const {toasts, components} = usePlatform();
+  const {toasts, components, crashReports} = usePlatform();
   const {SignInButton} = components;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -47,7 +48,11 @@ export function SignInScreen({signedOutReason, onSignIn}: SignInScreenProps): Re
     setIsSigningIn(true);
     try {
       await onSignIn(provider);
-    } catch {
+    } catch (error) {
+      // The server never learns of a failure in the provider's SDK, such as an unregistered signing certificate.
+      if (!(error instanceof ApiError || error instanceof NetworkError)) {
+        crashReports.reportError(error);
+      }
       toasts.showToast(t('failed'), 'error');
     }
     setIsSigningIn(false);

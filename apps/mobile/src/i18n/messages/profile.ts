@@ -52,6 +52,7 @@ export const profile = defineMessages({
       warning: "This can't be undone.",
       explanation:
         'Your notes, photos, likes, comments, saves and memos are deleted for good, and every device is signed out. To keep a copy, export your notes first.',
+      details: 'What is deleted, and when',
       prompt: 'Type DELETE to confirm',
     },
   },
@@ -69,7 +70,7 @@ export const profile = defineMessages({
     publish: {
       title: '要公開這則筆記嗎？',
       visible: '所有人都看得到照片、價格、評分、心得、對房仲或房東的評價，以及路名和大概位置。',
-      hidden: '地址的門牌號碼、廣告圖片、看屋檢查表和私人資訊，只有你看得到。',
+      hidden: '地址的門牌號碼、廣告圖片、看屋檢查表和私人資料，只有你看得到。',
       confirm: '公開筆記',
     },
     defaultVisibility: '新筆記預設誰可以看',
@@ -104,6 +105,7 @@ export const profile = defineMessages({
       label: '刪除帳號',
       warning: '刪除後無法復原。',
       explanation: '你的筆記、照片、讚、留言、收藏和私人備註都會永久刪除，所有裝置也會登出。想留下紀錄，請先匯出筆記。',
+      details: '了解刪除的內容與時程',
       prompt: '請輸入「DELETE」確認刪除',
     },
   },

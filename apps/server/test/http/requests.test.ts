@@ -27,6 +27,12 @@ test.for([
   );
 });
 
+test.for(['PUT', 'DELETE'])('accepts a %s that has a JSON content type and needs no body', async (method) => {
+  const note = await reader.createPublicNote();
+
+  expect((await sendRawRequest(method, `/v1/notes/${note.id}/like`)).status).toBe(200);
+});
+
 test('answers an oversized JSON body with 413', async () => {
   expect(await owner.request('PATCH', '/v1/me', {displayName: 'a'.repeat(140_000)})).toMatchObject(
     describeError(413, 'payload_too_large'),
@@ -71,6 +77,17 @@ test('answers 429 with Retry-After to the user who exceeds a limit, and to no ot
   expect(response).toMatchObject(describeError(429, 'rate_limited'));
   expect(Number(response.headers.get('retry-after'))).toBeGreaterThan(0);
   expect((await putReport(await server.signIn())).status).toBe(200);
+});
+
+test('limits invalid tokens without affecting a valid session at the same address', async () => {
+  const getProfile = () => server.request('GET', '/v1/me', undefined, {authorization: 'Bearer unknown'});
+  await Promise.all(times(RATE_LIMITS.invalidSession.max, getProfile));
+
+  const response = await getProfile();
+
+  expect(response).toMatchObject(describeError(429, 'rate_limited'));
+  expect(Number(response.headers.get('retry-after'))).toBeGreaterThan(0);
+  expect((await owner.request('GET', '/v1/me')).status).toBe(200);
 });
 
 test("lets a day's offline notes and photos sync at once", async () => {

@@ -1,5 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
-import {commentWriteSchema} from '@viewing-notes/domain/api/comments';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -7,24 +5,20 @@ import {createId} from '../../data/create-id.ts';
 import {useIsOnline} from '../../platform/platform-context.ts';
 import {Button} from '../../ui/button.tsx';
 import {TextField, type TextFieldProps} from '../../ui/text-field.tsx';
-import {useAccount} from '../account/account-context.ts';
-import {useDiscardConfirmation} from '../device/use-discard-confirmation.ts';
-import {useValidatedText} from '../errors/use-validated-text.ts';
-import {useRootNavigation} from '../navigation/routes.ts';
+import {useAccount, useLocalQuery} from '../account/account-context.ts';
 import {DisplayNameSheet} from '../publishing/display-name-sheet.tsx';
+import {useCommentDraft} from './comment-draft.tsx';
 import {usePostComment} from './comment-queries.ts';
 
 export function CommentComposer({noteId, inputRef}: {noteId: string; inputRef?: TextFieldProps['ref']}): ReactElement {
   const {t} = useTranslation(['community', 'common']);
   const {settings} = useAccount();
-  const navigation = useRootNavigation();
   const isOnline = useIsOnline();
-  const confirmDiscard = useDiscardConfirmation();
+  const isPrivateNote = useLocalQuery(({notes}) => notes.getNote(noteId)?.visibility === 'private');
   const post = usePostComment(noteId);
-  const {fieldProps, isChanged, validateText} = useValidatedText(commentWriteSchema.shape.text, '');
+  const {fieldProps, validateText} = useCommentDraft();
   const [isConfirmingName, setIsConfirmingName] = useState(false);
-
-  usePreventRemove(isChanged, ({data}) => confirmDiscard(true, () => navigation.dispatch(data.action)));
+  const visibilityHint = isPrivateNote ? t('comments.privateNoteHint') : undefined;
 
   function sendComment(): void {
     const text = validateText();
@@ -46,7 +40,7 @@ export function CommentComposer({noteId, inputRef}: {noteId: string; inputRef?: 
         {...fieldProps}
         ref={inputRef}
         label={t('comments.write')}
-        hint={isOnline ? undefined : t('common:offline')}
+        hint={isOnline ? visibilityHint : t('common:offline')}
         readOnly={post.isPending}
         multiline
       />

@@ -9,8 +9,8 @@ import {
 import type {Comment} from '@viewing-notes/domain/api/comments';
 import type {Page} from '@viewing-notes/domain/api/pagination';
 import {useAccount} from '../account/account-context.ts';
-import {CURSOR_PAGINATION} from '../community/cursor-pagination.ts';
-import {getPublicNoteKey} from '../community/public-note-cache.ts';
+import {CURSOR_PAGINATION, reloadFirstPage} from '../community/cursor-pagination.ts';
+import {getPublicNoteKey, isNotFoundError} from '../community/public-note-cache.ts';
 import {useErrorToast} from '../errors/use-error-toast.ts';
 
 function getCommentsKey(noteId: string): string[] {
@@ -32,25 +32,37 @@ export function useRefreshNote(noteId: string): () => Promise<unknown> {
   const queryClient = useQueryClient();
   return () => {
     void sync.syncNow();
-    const queryKeys = [getCommentsKey(noteId), getPublicNoteKey(noteId)];
-    return Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({queryKey})));
+    return Promise.all([
+      reloadFirstPage(queryClient, getCommentsKey(noteId)),
+      queryClient.invalidateQueries({queryKey: getPublicNoteKey(noteId)}),
+    ]);
   };
 }
 
 export function usePostComment(noteId: string): UseMutationResult<Comment, unknown, {commentId: string; text: string}> {
   const {api} = useAccount();
+  const refreshNote = useRefreshNote(noteId);
+  const showError = useErrorToast();
   return useMutation({
     mutationFn: ({commentId, text}) => api.putComment(noteId, commentId, text),
-    onSuccess: useRefreshNote(noteId),
-    onError: useErrorToast(),
+    onSuccess: refreshNote,
+    onError: (error) => {
+      showError(error);
+      if (isNotFoundError(error)) {
+        void refreshNote();
+      }
+    },
   });
 }
 
 export function useDeleteComment(noteId: string): UseMutationResult<void, unknown, string> {
   const {api} = useAccount();
+  const queryClient = useQueryClient();
+  const queryKeys = [getCommentsKey(noteId), getPublicNoteKey(noteId)];
   return useMutation({
     mutationFn: (commentId) => api.deleteComment(noteId, commentId),
-    onSuccess: useRefreshNote(noteId),
+    // All loaded pages are refetched, which keeps the scroll position.
+    onSuccess: () => Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({queryKey}))),
     onError: useErrorToast(),
   });
 }

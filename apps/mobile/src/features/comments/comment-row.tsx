@@ -1,7 +1,7 @@
 import type {Comment} from '@viewing-notes/domain/api/comments';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useIsOnline} from '../../platform/platform-context.ts';
@@ -15,7 +15,12 @@ import {useDeleteConfirmation} from '../device/use-delete-confirmation.ts';
 import {ReportSheet} from '../moderation/report-sheet.tsx';
 import {useDeleteComment} from './comment-queries.ts';
 
-export function CommentRow({comment, isNoteOwner}: {comment: Comment; isNoteOwner: boolean}): ReactElement {
+interface CommentRowProps {
+  comment: Comment;
+  isNoteOwner: boolean;
+}
+
+export const CommentRow = memo(function CommentRow({comment, isNoteOwner}: CommentRowProps): ReactElement {
   const {t} = useTranslation('community');
   const {userId} = useAccount();
   const styles = useStyles();
@@ -66,7 +71,7 @@ export function CommentRow({comment, isNoteOwner}: {comment: Comment; isNoteOwne
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   comment: {paddingVertical: spacing.xs, borderTopWidth: 1, borderTopColor: colors.border},

@@ -22,7 +22,7 @@ export function CommentsCard({noteId, isNoteOwner, inputRef}: CommentsCardProps)
   const {t} = useTranslation('community');
   const query = useComments(noteId);
   const comments = query.data?.pages.flatMap((page) => page.items);
-  useMarkCommentsRead(noteId, comments?.[0]?.id);
+  useUnreadComments(noteId, comments?.[0]?.id, query.refetch);
   return (
     <Card title={t('comments.title')}>
       <CommentComposer noteId={noteId} inputRef={inputRef} />
@@ -37,13 +37,21 @@ export function CommentsCard({noteId, isNoteOwner, inputRef}: CommentsCardProps)
   );
 }
 
-/** A failure leaves the note marked as unread, so the next visit tries again. */
-function useMarkCommentsRead(noteId: string, newestCommentId: string | undefined): void {
+/**
+ * Loads the comments that sync reports as unread, and marks the loaded ones as read. A failure leaves the note marked
+ * as unread, so the next visit tries again.
+ */
+function useUnreadComments(noteId: string, newestCommentId: string | undefined, refetchComments: () => unknown): void {
   const {api} = useAccount();
   const hasUnreadComments = useLocalQuery(({notes}) => (notes.getNote(noteId)?.unreadCommentCount ?? 0) > 0);
   const {mutate: markRead} = useMutation({
     mutationFn: (commentId: string) => api.markCommentsRead(noteId, commentId),
   });
+  useEffect(() => {
+    if (hasUnreadComments) {
+      refetchComments();
+    }
+  }, [hasUnreadComments, refetchComments]);
   useEffect(() => {
     if (hasUnreadComments && newestCommentId !== undefined) {
       markRead(newestCommentId);

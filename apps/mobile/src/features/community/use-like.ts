@@ -3,7 +3,7 @@ import type {PublicNote} from '@viewing-notes/domain/api/notes';
 import {usePlatform} from '../../platform/platform-context.ts';
 import {useAccount} from '../account/account-context.ts';
 import {useErrorToast} from '../errors/use-error-toast.ts';
-import {getPublicNoteKey} from './public-note-cache.ts';
+import {evictNote, getPublicNoteKey, isNotFoundError} from './public-note-cache.ts';
 
 interface Like {
   isLiked: boolean;
@@ -16,7 +16,7 @@ interface Like {
  * A note's requests are serialized, so the last tap wins.
  */
 export function useLike(note: PublicNote): Like {
-  const {api} = useAccount();
+  const account = useAccount();
   const {haptics} = usePlatform();
   const queryClient = useQueryClient();
   const showError = useErrorToast();
@@ -24,13 +24,23 @@ export function useLike(note: PublicNote): Like {
   const {mutate: setLike} = useMutation({
     mutationKey,
     scope: {id: mutationKey.join(':')},
-    mutationFn: (isLiked: boolean) => api.setLike(note.id, isLiked),
-    onSuccess: async (likeState) => {
+    mutationFn: (isLiked: boolean) => account.api.setLike(note.id, isLiked),
+    // The response's saveCount is ignored: without the matching isSaved, the user's own save would count twice.
+    onSuccess: ({isLiked, likeCount}) => {
       const queryKey = getPublicNoteKey(note.id);
-      await queryClient.cancelQueries({queryKey});
-      queryClient.setQueryData<PublicNote | null>(queryKey, (cachedNote) => ({...(cachedNote ?? note), ...likeState}));
+      queryClient.setQueryData<PublicNote | null>(
+        queryKey,
+        (cachedNote = note) => cachedNote && {...cachedNote, isLiked, likeCount},
+      );
+      // A running fetch may have read the note before the like, so it restarts.
+      void queryClient.refetchQueries({queryKey, fetchStatus: 'fetching'});
     },
-    onError: showError,
+    onError: (error) => {
+      showError(error);
+      if (isNotFoundError(error)) {
+        evictNote(queryClient, account, note.id);
+      }
+    },
   });
   const pendingValues = useMutationState({
     filters: {mutationKey, status: 'pending'},

@@ -15,6 +15,7 @@ import {SearchField} from '../../ui/search-field.tsx';
 import {SegmentedControl} from '../../ui/segmented-control.tsx';
 import {SelectChip} from '../../ui/select-chip.tsx';
 import {spacing} from '../../ui/tokens.ts';
+import {useSyncOnFocus} from '../account/use-sync-on-focus.ts';
 import {TabScreen} from '../home/tab-screen.tsx';
 import {FeedList} from './feed-list.tsx';
 
@@ -31,6 +32,7 @@ export function ExploreScreen(): ReactElement {
   const filters = {sort, city, district, dealType: dealType ?? undefined};
   const isFiltered = city !== null || dealType !== null || district !== '';
   const allOption = {value: null, label: t('common:all')};
+  useSyncOnFocus();
 
   function clearFilters(): void {
     setCity(null);

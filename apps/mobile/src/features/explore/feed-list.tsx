@@ -29,7 +29,7 @@ interface FeedListProps {
 
 /** Give it a new `key` when `filters` change, so that the new results start at the top. */
 export function FeedList({filters, excludedNoteId, emptyState}: FeedListProps): ReactElement {
-  const {notes, query} = useFeed(filters);
+  const {notes, query, reloadFeed} = useFeed(filters);
   if (notes === undefined) {
     return <QueryPlaceholder query={query} />;
   }
@@ -39,6 +39,7 @@ export function FeedList({filters, excludedNoteId, emptyState}: FeedListProps): 
       <LoadedFeed
         notes={excludedNoteId === undefined ? notes : notes.filter(({id}) => id !== excludedNoteId)}
         query={query}
+        reloadFeed={reloadFeed}
         isLatest={filters.sort === 'latest'}
         emptyState={emptyState}
       />
@@ -69,7 +70,7 @@ interface LoadedFeedProps extends Feed {
   emptyState: ReactElement;
 }
 
-function LoadedFeed({notes, query, isLatest, emptyState}: LoadedFeedProps): ReactElement {
+function LoadedFeed({notes, query, reloadFeed, isLatest, emptyState}: LoadedFeedProps): ReactElement {
   const {t} = useTranslation('community');
   const {sync} = useAccount();
   const isOnline = useIsOnline();
@@ -78,22 +79,30 @@ function LoadedFeed({notes, query, isLatest, emptyState}: LoadedFeedProps): Reac
   const [seenPublishedAt, setSeenPublishedAt] = useState(newestPublishedAt);
   useScrollToTop(listRef);
 
+  function markSeen(publishedAt: string): void {
+    setSeenPublishedAt((previous) => (publishedAt > previous ? publishedAt : previous));
+  }
+
   function scrollToNewest(): void {
-    setSeenPublishedAt(newestPublishedAt);
+    markSeen(newestPublishedAt);
     void listRef.current?.scrollToOffset({offset: 0, animated: true});
   }
 
   async function refreshFeed(): Promise<void> {
     if (isOnline) {
       void sync.syncNow();
-      await query.refetch();
+      await reloadFeed();
       scrollToNewest();
     }
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    // Canceling a running refetch would keep the notes that have left the feed, so paging waits for it.
+    if (query.isRefetching) {
+      await query.refetch({cancelRefetch: false});
+    }
+    if (query.hasNextPage) {
+      await query.fetchNextPage({cancelRefetch: false});
     }
   }
 
@@ -106,7 +115,7 @@ function LoadedFeed({notes, query, isLatest, emptyState}: LoadedFeedProps): Reac
         renderCard={(note) => <FeedCard listedNote={note} />}
         estimatedCardHeight={ESTIMATED_CARD_HEIGHT}
         keepsScrollAnchor={isLatest}
-        onFirstItemVisible={(note) => setSeenPublishedAt(note.publishedAt ?? '')}
+        onFirstItemVisible={(note) => markSeen(note.publishedAt ?? '')}
         footer={query.isFetchingNextPage ? <LoadingState /> : undefined}
         emptyState={emptyState}
         onRefresh={refreshFeed}

@@ -1,20 +1,32 @@
 import type {InfiniteData} from '@tanstack/react-query';
+import type {PublicNote} from '@viewing-notes/domain/api/notes';
 import type {Page} from '@viewing-notes/domain/api/pagination';
-import takeRightWhile from 'lodash/takeRightWhile.js';
+
+export type FeedData = InfiniteData<Page<PublicNote>>;
 
 /**
- * Replaces the head of a loaded newest-first list with a freshly fetched first page. When the two do not overlap,
- * items between them may be missing, so the list restarts from `newestPage`.
+ * Replaces the range of a loaded Latest list that a freshly fetched first page covers. When the two do not overlap,
+ * notes between them may be missing, so the list restarts from `newestPage`.
  */
-export function mergeNewestPage<Item extends {id: string}>(
-  data: InfiniteData<Page<Item>>,
-  newestPage: Page<Item>,
-): InfiniteData<Page<Item>> {
-  const [firstPage, ...laterPages] = data.pages;
-  const newestIds = new Set(newestPage.items.map(({id}) => id));
-  if (newestPage.nextCursor === null || !firstPage?.items.some(({id}) => newestIds.has(id))) {
+export function mergeNewestPage(data: FeedData, newestPage: Page<PublicNote>): FeedData {
+  const firstLoadedNote = data.pages[0]?.items[0];
+  const lastFetchedNote = newestPage.items.at(-1);
+  if (
+    newestPage.nextCursor === null ||
+    !firstLoadedNote ||
+    !lastFetchedNote ||
+    isOlder(firstLoadedNote, lastFetchedNote)
+  ) {
     return {pages: [newestPage], pageParams: [undefined]};
   }
-  const olderItems = takeRightWhile(firstPage.items, ({id}) => !newestIds.has(id));
-  return {...data, pages: [{...firstPage, items: [...newestPage.items, ...olderItems]}, ...laterPages]};
+  const pages = data.pages.map((page, pageIndex) => {
+    const olderNotes = page.items.filter((note) => isOlder(note, lastFetchedNote));
+    return {...page, items: pageIndex === 0 ? [...newestPage.items, ...olderNotes] : olderNotes};
+  });
+  return {...data, pages};
+}
+
+/** The server orders Latest by `publishedAt`, a fixed-width timestamp, and then by `id`. */
+function isOlder(note: PublicNote, otherNote: PublicNote): boolean {
+  return `${note.publishedAt} ${note.id}` < `${otherNote.publishedAt} ${otherNote.id}`;
 }

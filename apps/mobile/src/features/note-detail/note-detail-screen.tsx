@@ -2,16 +2,28 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../ui/empty-state.tsx';
+import {ScrollScreen} from '../../ui/scroll-screen.tsx';
 import {useLocalQuery} from '../account/account-context.ts';
+import {CommentDraftProvider, UnsentComment} from '../comments/comment-draft.tsx';
 import {usePublicNoteQuery} from '../community/public-note-cache.ts';
 import {QueryPlaceholder} from '../community/query-placeholder.tsx';
 import type {ScreenProps} from '../navigation/routes.ts';
+import {MemoSheetProvider} from '../saved/memo-sheet.tsx';
 import {OwnNoteDetail} from './own-note-detail.tsx';
 import {PublicNoteDetail} from './public-note-detail.tsx';
 import {SavedMemo} from './saved-memo.tsx';
 
 export function NoteDetailScreen({route}: ScreenProps<'NoteDetail'>): ReactElement {
-  const {noteId} = route.params;
+  return (
+    <CommentDraftProvider>
+      <MemoSheetProvider>
+        <NoteDetail noteId={route.params.noteId} />
+      </MemoSheetProvider>
+    </CommentDraftProvider>
+  );
+}
+
+function NoteDetail({noteId}: {noteId: string}): ReactElement {
   const ownNote = useLocalQuery(({notes}) => notes.getNote(noteId));
   const [wasOwnNote] = useState(ownNote !== null);
   if (ownNote !== null) {
@@ -33,8 +45,11 @@ function RemoteNote({noteId}: {noteId: string}): ReactElement {
 function UnavailableNote({noteId}: {noteId: string}): ReactElement {
   const {t} = useTranslation('note');
   return (
-    <EmptyState icon={EyeOff} title={t('unavailable')}>
-      <SavedMemo noteId={noteId} />
-    </EmptyState>
+    <ScrollScreen>
+      <EmptyState icon={EyeOff} title={t('unavailable')}>
+        <SavedMemo noteId={noteId} />
+      </EmptyState>
+      <UnsentComment />
+    </ScrollScreen>
   );
 }

@@ -1,21 +1,25 @@
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {LocalSave} from '../../data/local-records.ts';
 import {Icon} from '../../ui/icon.tsx';
 import {Text} from '../../ui/text.tsx';
 import {createThemedStyles} from '../../ui/theme.ts';
 import {MIN_TOUCH_SIZE, radius, spacing} from '../../ui/tokens.ts';
 import {Touchable} from '../../ui/touchable.tsx';
+import {useOpenMemoSheet} from './memo-sheet.tsx';
 
-export function MemoPreview({memo, onPress}: {memo: string; onPress(): void}): ReactElement {
+export function MemoPreview({save}: {save: LocalSave}): ReactElement {
   const {t} = useTranslation('community');
   const styles = useStyles();
+  const openMemoSheet = useOpenMemoSheet();
+  const {memo} = save;
   const hasMemo = memo !== '';
   return (
     <Touchable
       aria-label={t(hasMemo ? 'memo.edit' : 'memo.add')}
       aria-valuetext={memo}
-      onPress={() => onPress()}
+      onPress={() => openMemoSheet(save)}
       style={styles.row}
     >
       <Icon icon={StickyNote} size={16} color="onMuted" />

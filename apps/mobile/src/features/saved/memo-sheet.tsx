@@ -1,5 +1,5 @@
 import {memoSchema} from '@viewing-notes/domain/api/saves';
-import type {ReactElement} from 'react';
+import {createContext, useContext, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LocalSave} from '../../data/local-records.ts';
 import {BottomSheet} from '../../ui/bottom-sheet.tsx';
@@ -9,13 +9,34 @@ import {useDiscardConfirmation} from '../device/use-discard-confirmation.ts';
 import {useLocalWrite} from '../errors/use-local-write.ts';
 import {useValidatedText} from '../errors/use-validated-text.ts';
 
+const OpenMemoSheetContext = createContext<((save: LocalSave) => void) | null>(null);
+
+/** Hosts the sheet for a whole screen, so that typed text outlives the view that opened it. */
+export function MemoSheetProvider({children}: {children: ReactNode}): ReactElement {
+  const [editedSave, setEditedSave] = useState<LocalSave | null>(null);
+  return (
+    <OpenMemoSheetContext value={setEditedSave}>
+      {children}
+      {editedSave !== null && <MemoSheet save={editedSave} onClose={() => setEditedSave(null)} />}
+    </OpenMemoSheetContext>
+  );
+}
+
+export function useOpenMemoSheet(): (save: LocalSave) => void {
+  const openMemoSheet = useContext(OpenMemoSheetContext);
+  if (openMemoSheet === null) {
+    throw new Error('useOpenMemoSheet requires a MemoSheetProvider');
+  }
+  return openMemoSheet;
+}
+
 interface MemoSheetProps {
   /** The save as it was when the sheet opened. */
   save: LocalSave;
   onClose(): void;
 }
 
-export function MemoSheet({save, onClose}: MemoSheetProps): ReactElement {
+function MemoSheet({save, onClose}: MemoSheetProps): ReactElement {
   const {t} = useTranslation(['community', 'note', 'common']);
   const runLocalWrite = useLocalWrite();
   const confirmDiscard = useDiscardConfirmation();

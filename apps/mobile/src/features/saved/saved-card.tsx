@@ -4,7 +4,6 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {LocalSave} from '../../data/local-records.ts';
 import {Badge} from '../../ui/badge.tsx';
 import {Card} from '../../ui/card.tsx';
 import {IconButton} from '../../ui/icon-button.tsx';
@@ -18,11 +17,7 @@ import {MyNoteCard} from '../my-notes/my-note-card.tsx';
 import {NoteCard, type SelectableCardProps} from '../note-display/note-card.tsx';
 import {MemoPreview} from './memo-preview.tsx';
 
-interface SavedCardProps extends SelectableCardProps {
-  onEditMemo(save: LocalSave): void;
-}
-
-export const SavedCard = memo(function SavedCard({onEditMemo, ...cardProps}: SavedCardProps): ReactElement | null {
+export const SavedCard = memo(function SavedCard(cardProps: SelectableCardProps): ReactElement | null {
   const {t} = useTranslation(['community', 'note']);
   const save = useLocalQuery(({saves}) => saves.getSave(cardProps.noteId));
   const {toggleSave} = useSave(cardProps.noteId, null);
@@ -33,7 +28,7 @@ export const SavedCard = memo(function SavedCard({onEditMemo, ...cardProps}: Sav
   const footer = (
     <View style={styles.row}>
       <View style={styles.fill}>
-        <MemoPreview memo={save.memo} onPress={() => onEditMemo(save)} />
+        <MemoPreview save={save} />
         {save.rejection !== null && <FieldMessage error={t('memo.localOnly')} />}
       </View>
       <IconButton icon={BookmarkX} color="textSecondary" label={t('unsave.label')} onPress={toggleSave} />

@@ -2,9 +2,8 @@ import type {LegendListRef} from '@legendapp/list/react-native';
 import {useScrollToTop} from '@react-navigation/native';
 import {COMPARED_NOTE_RANGE} from '@viewing-notes/domain/notes/comparison';
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import {useRef, useState, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {LocalSave} from '../../data/local-records.ts';
 import {Button} from '../../ui/button.tsx';
 import {CardList} from '../../ui/card-list.tsx';
 import {EmptyState} from '../../ui/empty-state.tsx';
@@ -15,7 +14,7 @@ import {useCompareSelection} from '../compare/use-compare-selection.ts';
 import {SyncBanner} from '../home/sync-banner.tsx';
 import {tabContentStyle, TabScreen} from '../home/tab-screen.tsx';
 import {useRootNavigation} from '../navigation/routes.ts';
-import {MemoSheet} from './memo-sheet.tsx';
+import {MemoSheetProvider} from './memo-sheet.tsx';
 import {SavedCard} from './saved-card.tsx';
 
 const ESTIMATED_CARD_HEIGHT = 192;
@@ -28,7 +27,6 @@ export function SavedScreen(): ReactElement {
   const {selectedIds, pressNote, startSelection} = selection;
   const listRef = useRef<LegendListRef>(null);
   const noteIds = useLocalQuery(({saves}) => saves.listSavedNoteIds());
-  const [editedSave, setEditedSave] = useState<LocalSave | null>(null);
   useScrollToTop(listRef);
   useSyncOnFocus();
 
@@ -43,34 +41,34 @@ export function SavedScreen(): ReactElement {
       toolbar={<SyncBanner />}
       floatingAction={selectedIds === null ? undefined : <CompareButton noteIds={selectedIds} />}
     >
-      <CardList
-        ref={listRef}
-        items={noteIds}
-        getKey={(noteId) => noteId}
-        extraData={selectedIds}
-        renderCard={(noteId) => (
-          <SavedCard
-            noteId={noteId}
-            isSelected={selectedIds?.includes(noteId) ?? null}
-            onPress={pressNote}
-            onLongPress={startSelection}
-            onEditMemo={setEditedSave}
-          />
-        )}
-        estimatedCardHeight={ESTIMATED_CARD_HEIGHT}
-        emptyState={
-          <EmptyState icon={Bookmark} title={t('emptySaved.title')} message={t('emptySaved.message')}>
-            <Button
-              variant="secondary"
-              label={t('emptySaved.action')}
-              onPress={() => navigation.navigate('Home', {screen: 'Explore'})}
+      <MemoSheetProvider>
+        <CardList
+          ref={listRef}
+          items={noteIds}
+          getKey={(noteId) => noteId}
+          extraData={selectedIds}
+          renderCard={(noteId) => (
+            <SavedCard
+              noteId={noteId}
+              isSelected={selectedIds?.includes(noteId) ?? null}
+              onPress={pressNote}
+              onLongPress={startSelection}
             />
-          </EmptyState>
-        }
-        onRefresh={sync.syncNow}
-        contentStyle={tabContentStyle}
-      />
-      {editedSave !== null && <MemoSheet save={editedSave} onClose={() => setEditedSave(null)} />}
+          )}
+          estimatedCardHeight={ESTIMATED_CARD_HEIGHT}
+          emptyState={
+            <EmptyState icon={Bookmark} title={t('emptySaved.title')} message={t('emptySaved.message')}>
+              <Button
+                variant="secondary"
+                label={t('emptySaved.action')}
+                onPress={() => navigation.navigate('Home', {screen: 'Explore'})}
+              />
+            </EmptyState>
+          }
+          onRefresh={sync.syncNow}
+          contentStyle={tabContentStyle}
+        />
+      </MemoSheetProvider>
     </TabScreen>
   );
 }

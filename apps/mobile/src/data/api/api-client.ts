@@ -22,6 +22,7 @@ export interface ApiClient {
   setBlock(userId: string, isBlocked: boolean): Promise<void>;
   startImport(jobId: string, imageUri: string, signal: AbortSignal): Promise<ImportJob>;
   fetchImport(jobId: string, signal: AbortSignal): Promise<ImportJob>;
+  cancelImport(jobId: string): Promise<void>;
   fetchPriceReference(query: PriceReferenceQuery): Promise<PriceReference>;
   uploadAvatar(imageUri: string): Promise<Profile>;
   deleteAvatar(): Promise<Profile>;

@@ -62,6 +62,7 @@ export function createApiClient({http, database}: AccountContext, sync: SyncCont
       http.requestJson({method: 'PUT', path: `/v1/imports/${jobId}`, imageUri, signal}, importJobSchema),
     fetchImport: (jobId, signal) =>
       http.requestJson({method: 'GET', path: `/v1/imports/${jobId}`, signal}, importJobSchema),
+    cancelImport: (jobId) => http.requestNoContent({method: 'DELETE', path: `/v1/imports/${jobId}`}),
     fetchPriceReference: (query) =>
       http.requestJson({method: 'GET', path: '/v1/prices/reference', query}, priceReferenceSchema),
     uploadAvatar: (imageUri) => changeAvatar({method: 'PUT', imageUri}),

@@ -5,5 +5,6 @@ export function createFakeIdentityService(subject = 'developer'): IdentityServic
   return {
     requestCredential: async (provider) => ({provider, identityToken: `test-token:${subject}`}),
     signOut: async () => {},
+    revokeAccess: async () => {},
   };
 }

@@ -29,3 +29,8 @@ export async function signOutOfGoogle(settings: GoogleSettings): Promise<void> {
   configureGoogle(settings);
   await GoogleSignin.signOut();
 }
+
+export async function revokeGoogleAccess(settings: GoogleSettings): Promise<void> {
+  configureGoogle(settings);
+  await GoogleSignin.revokeAccess();
+}

@@ -9,6 +9,8 @@ export interface IdentityService {
   requestCredential(provider: AuthProvider): Promise<SessionRequest | null>;
   /** Clears the provider's cached account, so that the next sign-in offers a choice. */
   signOut(provider: AuthProvider): Promise<void>;
+  /** Removes the app from the connections of the user's provider account. Call it before `signOut`. */
+  revokeAccess(provider: AuthProvider): Promise<void>;
 }
 
 export interface NetworkService {

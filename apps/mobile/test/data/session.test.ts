@@ -237,6 +237,14 @@ describe('deleting the account', () => {
     expect(phone.listTitles()).toEqual([]);
   });
 
+  test("revokes the app's access at the provider", async () => {
+    const {phone} = await startPhone();
+
+    await phone.sessions.deleteAccount();
+
+    expect(phone.services.identity.revokeAccess).toHaveBeenCalledExactlyOnceWith('google');
+  });
+
   test('erases another device at its next sync', async () => {
     const {phone, tablet} = await startWithSyncedNote();
     await phone.sessions.deleteAccount();

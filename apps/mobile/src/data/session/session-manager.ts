@@ -125,6 +125,8 @@ export function createSessionManager(services: DataServices): SessionManager {
         throw error;
       }
     }
+    // Not awaited, so that the provider cannot delay the sign-out.
+    services.identity.revokeAccess(session.provider).catch((error) => services.crashReports.reportError(error));
     await endSession(session, 'account_deleted');
   }
 

@@ -43,7 +43,7 @@ export async function startDevice(apiBaseUrl: string, subject: string = randomUU
       },
     },
     crashReports: {setUserId: vi.fn(), reportError: vi.fn()},
-    identity: {requestCredential: vi.fn(), signOut: vi.fn(async () => {})},
+    identity: {requestCredential: vi.fn(), signOut: vi.fn(async () => {}), revokeAccess: vi.fn(async () => {})},
     imageCache: {clearImageCache: vi.fn(async () => {})},
     sharing: {shareText: vi.fn(), shareFile: vi.fn(), deleteSharedFiles: vi.fn(async () => {})},
   };

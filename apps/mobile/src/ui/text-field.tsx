@@ -103,6 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
     fontSize: typography.body.fontSize,
     color: colors.text,
   },
-  multilineInput: {minHeight: 96, maxHeight: 200, paddingTop: spacing.md, textAlignVertical: 'top'},
+  // iOS scrolls to a field only when the keyboard appears, so a growing field would extend under it.
+  multilineInput: {height: 144, paddingTop: spacing.md, textAlignVertical: 'top'},
   unit: {paddingEnd: spacing.md},
 }));

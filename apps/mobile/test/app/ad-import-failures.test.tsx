@@ -73,3 +73,18 @@ test('Cancel aborts a stalled upload and shows no error', async () => {
   expect(screen.queryByText('Connection failed, try again')).toBeNull();
   expect(services.toasts.showToast).not.toHaveBeenCalled();
 });
+
+test('Cancel cancels the job on the server', async () => {
+  const statusByMethod = {};
+  services.network.setInterceptor(async ({method}, forwardRequest) => {
+    const response = await forwardRequest();
+    statusByMethod[method] = response.status;
+    return method === 'PUT' ? new Promise(() => {}) : response;
+  });
+  await importAdImage(services, adUri);
+  await waitFor(() => expect(statusByMethod.PUT).toBe(200));
+
+  await pressButton('Cancel');
+
+  await waitFor(() => expect(statusByMethod.DELETE).toBe(204));
+});

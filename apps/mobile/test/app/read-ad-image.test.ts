@@ -10,7 +10,11 @@ let controller;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  api = {startImport: jest.fn().mockResolvedValue(READING_JOB), fetchImport: jest.fn().mockResolvedValue(READING_JOB)};
+  api = {
+    startImport: jest.fn().mockResolvedValue(READING_JOB),
+    fetchImport: jest.fn().mockResolvedValue(READING_JOB),
+    cancelImport: jest.fn().mockResolvedValue(),
+  };
   controller = new AbortController();
 });
 

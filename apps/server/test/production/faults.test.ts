@@ -4,7 +4,7 @@ import {globSync} from 'node:fs';
 import {rm, writeFile} from 'node:fs/promises';
 import {renderAdImage, SALE_AD_FIELDS} from '@viewing-notes/ad-reader/test/support/render-ad-image';
 import times from 'lodash/times.js';
-import {afterEach, beforeEach, expect, onTestFinished, test} from 'vitest';
+import {afterEach, beforeEach, expect, onTestFinished, test, vi} from 'vitest';
 import {runImport, startImport, waitForImport} from '../support/import-client.ts';
 import {findPostgresqlBinaryDirectory, startPostgresqlCluster} from '../support/postgresql-cluster.ts';
 import {createDeployment} from '../support/production-deployment.ts';
@@ -14,6 +14,9 @@ import {startWriteWorkload} from '../support/write-workload.ts';
 const USER_COUNT = 4;
 const VOLUME_BYTE_LENGTH = 32 * 1024 * 1024;
 const SUCCESSFUL_IMPORT = {state: 'done', extracted: SALE_AD_FIELDS};
+
+// A test starts up to three servers and waits several times, each within the timeout of waitUntil.
+vi.setConfig({testTimeout: 300_000});
 
 const adImage = await renderAdImage();
 

@@ -23,8 +23,11 @@ const SIDE_STREET = `(?:(?<=路)[一二三四五六七八九十]{1,2}街${NOT_DI
 // The stem is short, so that a person's name or a number before the road cannot pass as a part of it.
 const STEM_CHARACTER = `(?:(?![號号樓之弄巷段路街的近靠鄰])${HAN})`;
 const STEM = `(?:${STEM_CHARACTER}[路街]頭?|${STEM_CHARACTER}{1,2}?|(?!${NUMERAL})${STEM_CHARACTER}{3}|路${STEM_CHARACTER})`;
-const ROAD = `${STEM}${ENDING}${SIDE_STREET}`;
-const SECTION = '\\s?([1-9一二三四五六七八九])\\s?段';
+// Stems that count historical shares of land, as in 十四張路 and 九份子大道, and names that fit no rule.
+const IRREGULAR_STEM =
+  '(?:[二三六]?十[一三四六九]?|九)[張結股甲份佃][子仔]?(?=路|大道)|凱達格蘭|高雄大學|五谷王|十三行|三塊厝';
+const ROAD = `(?:${IRREGULAR_STEM}|${STEM})${ENDING}${SIDE_STREET}`;
+const SECTION = '\\s?([東西南北]?[1-9一二三四五六七八九])\\s?段';
 const LANE = `\\s?(\\d{1,4}|${NUMERAL}{1,7})\\s?巷${NOT_DIRECTIONS}`;
 const VILLAGE = `(?:${HAN}{2}|(?!${NUMERAL})${HAN}{3})[村里](?!${HAN}?${DIRECTION}?${ORDINAL}?[路街巷](?!${HAN}?[路街]))\\s?`;
 const NEIGHBORHOOD = '[\\d一二三四五六七八九十]{1,3}鄰\\s?';
@@ -32,7 +35,7 @@ const NEIGHBORHOOD = '[\\d一二三四五六七八九十]{1,3}鄰\\s?';
 const STREET_PATTERNS = [`${HAN}{2}[村里]\\s?(?=${HAN}{2,6}[路街])`, `(?:${VILLAGE})?(?:${NEIGHBORHOOD})?`].map(
   (prefix) => new RegExp(`^${prefix}(${ROAD})(?:${SECTION})?(?:${LANE})?`),
 );
-const COMMON_NOUN_PATTERN = /(?:[網走臨]|^[道線管電馬鐵]|..道|大馬|速公)路$|(?:[逛臨]|商店|美食)街$|防火巷$/;
+const COMMON_NOUN_PATTERN = /(?:[網走臨]|^[道線管電馬鐵]|(?!馬卡)..道|大馬|速公)路$|(?:[逛臨]|商店|美食)街$|防火巷$/;
 
 /** Parses the Chinese street at the start of normalized text, after an optional village (村, 里) and 鄰. */
 export function parseLeadingStreet(text: string): {street: Street; length: number} | null {

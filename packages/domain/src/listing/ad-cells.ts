@@ -29,7 +29,7 @@ const GAP_TOLERANCE = 0.3;
 
 /** A cell that matches the first pattern continues in a cell to its right that matches the second. */
 const CONTINUATIONS: readonly (readonly [RegExp, RegExp])[] = [
-  [/\d$/, /^(?:[萬億]元?|[元坪年樓層房廳衛]|個月|平方公尺|m2|f)(?![\u3400-\u9FFFa-z])|^\/|^[,.]\d/],
+  [/\d$/, /^(?:[萬億]元?|[元坪年樓層房廳衛]|個月|平方公尺|m2|f)(?![\u3400-\u9FFFa-z]|\/廳)|^\/|^[,.]\d/],
   [/\d ?[萬元f樓層]$/, /^(?:\/|元(?![\u3400-\u9FFF]))/],
   [/[\df樓層] ?\/$|\$$|\d億$/, /^(?:共 ?)?\d|^[月坪]$/],
   [/\d ?[房廳]$/, /^\d ?(?:[廳衛]|$)/],
@@ -38,6 +38,8 @@ const CONTINUATIONS: readonly (readonly [RegExp, RegExp])[] = [
 // Two labels can share a cell, followed by both values: 建坪/地坪 45.2坪/20.1坪.
 const FIRST_OF_TWO_LABELS_PATTERN = /^[\u3400-\u9FFF]{2,4}\/$/;
 const PAIRED_VALUES_PATTERN = /\/([\u3400-\u9FFF]{2,4})[ :]{0,3}(\d[\d,.]{0,9} ?[坪萬元年]?) ?\/ ?(?=\d)/g;
+// On listing sites these words are links, which can stand above the price.
+const LINK_PATTERN = /^(?:實價登錄|.{0,2}行情|估價)[ >]{0,2}$/;
 const UNIT_LINE_PATTERN = /^(?:萬元?|元|坪)(?: ?\/ ?[月坪])?$/;
 
 /** Turns recognized or pasted lines into cells in reading order. */
@@ -45,6 +47,7 @@ export function buildAdCells(lines: readonly TextLine[]): AdCell[] {
   const fragments = sortInReadingOrder(createFragments(lines));
   const heights = fragments.map(({box}) => box.height).sort((first, second) => first - second);
   const medianHeight = heights[Math.floor((heights.length - 1) / 2)] ?? 1;
+  attachRoomHeaders(fragments);
   joinContinuations(fragments);
   attachLabels(fragments);
   return fragments
@@ -82,6 +85,23 @@ function createFragments(lines: readonly TextLine[]): Fragment[] {
 /** Pasted text is laid out as a table of lines and tab stops, so that the rules for images apply to it too. */
 function createGridBox(rowIndex: number, columnIndex: number): TextBox {
   return {left: 10 * columnIndex, top: 1.5 * rowIndex, width: 8, height: 1};
+}
+
+/** Moves the column headers 房, 廳 and 衛 to the counts below them. After a count, such a cell is that count's unit. */
+function attachRoomHeaders(fragments: Fragment[]): void {
+  fragments.forEach((fragment, index) => {
+    if (
+      !/^[房廳衛]$/.test(fragment.text) ||
+      /\d$/.test(findNeighbor(fragments, index, 'left', MAX_UNIT_GAP)?.text ?? '')
+    ) {
+      return;
+    }
+    const count = findNeighbor(fragments, index, 'below', MAX_STACKED_VALUE_GAP);
+    if (count !== undefined && /^\d$/.test(count.text)) {
+      count.text += fragment.text;
+      fragment.text = '';
+    }
+  });
 }
 
 /** Moves each unit to its number. A fragment whose text was moved is left empty. */
@@ -156,7 +176,7 @@ function findTrailingLabel(text: string): Label | undefined {
 function listStackedNeighbors(fragments: Fragment[], index: number, label: Label): (Fragment | undefined)[] {
   const {box, text = ''} = fragments[index] ?? {};
   // In 35坪 權狀, the label belongs to the value in its own cell.
-  if (box === undefined || /\d/.test(text.slice(0, label.start))) {
+  if (box === undefined || /\d/.test(text.slice(0, label.start)) || LINK_PATTERN.test(label.text)) {
     return [];
   }
   const [below, above] = (['below', 'above'] as const)

@@ -34,7 +34,7 @@ const OTHER_UNIT_PATTERN =
   /^ ?(?:[%年號巷弄戶層筆件次人米吋]|坪(?!數)|樓(?![層別高])|m2|公[尺里分]|平方|分鐘|以[下內上]|\/ ?(?:度|年|季|天|日|晚|人|半年|學期))/;
 const OTHER_PURPOSE_PATTERN =
   /^ ?(?:以[下內上]|\/ ?(?:度|年|季|天|日|晚|半年|學期))|^(?:精?裝[潢修]|人|次|瀏覽|禮|液晶| ?電視)/;
-const PER_PING_PATTERN = /^ ?\/ ?(?:坪(?!數)|m2|p)|^ ?每坪(?![ :約單價]{0,4}\d)|^[1l|一]?坪(?!數)|^\/$/;
+const PER_PING_PATTERN = /^ ?\/ ?(?:坪(?!數)|m2|p)|^ ?每坪(?![ :約單價]{0,4}\d)|^[1l|一]?坪(?!數)/;
 const RANGE_START_PATTERN = /^ ?[~\-至到] ?\$?\d[\d,.]{0,9}(?:\d{3}|,\d{3}| ?[萬k])/;
 const RANGE_END_PATTERN = /\d ?[萬元k]? ?[~\-至到] ?$/;
 // A recognizer often reads the comma of 18,000 as a dot. 1.245億 and 2.125萬/月 are real decimals.
@@ -61,7 +61,7 @@ function parseAmountMention(mention: Mention): Amount | null {
     return null;
   }
 
-  const role = PER_PING_PATTERN.test(textAfter) ? 'unitPrice' : getAmountRole(mention, hasUnit);
+  const role = isPerPing(mention) ? 'unitPrice' : getAmountRole(mention, hasUnit);
   const isDecimal = hasOwnMultiplier && (isMonthly || role === 'rentPrice' || role === 'unitPrice');
   const labelUnit = !hasOwnMultiplier && label?.text.includes('(萬') ? '萬' : '';
   const value = getParsedValue(
@@ -72,6 +72,11 @@ function parseAmountMention(mention: Mention): Amount | null {
   }
   const hasMultiplier = hasOwnMultiplier || labelUnit !== '';
   return {mention, value, role, hasMultiplier, hasCurrency, isMonthly, isRangeEnd: RANGE_END_PATTERN.test(textBefore)};
+}
+
+/** A line can wrap after the slash, where 萬/ continues with 坪 and 元/ with 月. */
+function isPerPing({text, textAfter}: Mention): boolean {
+  return PER_PING_PATTERN.test(textAfter) || (textAfter === '/' && text.includes('萬'));
 }
 
 /** A label of another quantity, such as 坪數, claims a number only when the number has no unit of money. */

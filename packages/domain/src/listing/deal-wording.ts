@@ -5,8 +5,10 @@ const RENT_WORD_PATTERN =
 const SALE_WORD_PATTERN =
   /出售|[售總開]價|[自急銷]售|買[屋房賣]|中古屋|萬 ?\/ ?坪|單價|權狀|建坪|主建|公設|地坪|自備|房貸|首購|收租|投報|\b(?:sale|buy)/g;
 const REQUEST_PATTERN = /(?<![要需請])求租|[徵尋](?:租|屋|套?房(?!客))|求購/;
+// A tag that starts a line, as in 【求租】大安區 and [徵/新北/板橋], or a sentence addressed to landlords.
+const CERTAIN_REQUEST_PATTERN = /^[[【#] ?(?:求租|徵\/)(?!.{0,20}出租)|歡迎(?:各位)?房東們?(?:私訊|聯[絡繫])/m;
 const BUDGET_PATTERN = /預算[^\d\n]{0,6}\d/;
-const OFFER_PATTERN = /出租|招租|出售|售價|總價/;
+const OFFER_PATTERN = /出租|招租|出售|售價|總價|中古屋|租屋[ /、|]{0,3}求租|\d ?[f樓] ?\/ ?\d/;
 
 /** Returns the deal type for which the ad uses more distinct words. */
 export function inferDealType(adText: string): DealType | null {
@@ -20,6 +22,9 @@ export function inferDealType(adText: string): DealType | null {
 
 /** Tells whether the text asks for a home. A group's name or a site's menu can mention 求租 beside a real offer. */
 export function isHomeRequest(adText: string, hasPrice: boolean): boolean {
+  if (CERTAIN_REQUEST_PATTERN.test(adText)) {
+    return true;
+  }
   if (hasPrice) {
     return REQUEST_PATTERN.test(adText) && !OFFER_PATTERN.test(adText);
   }

@@ -30,11 +30,12 @@ const MAX_STREET_LENGTH = 48;
 const HAN_PATTERN = /[\u3400-\u9FFF]/;
 // A recognizer can read the hyphen of 永和區-中正路 as 一.
 const STREET_SEPARATOR_PATTERN = /^[ \-|/,>:~.]{1,3}|^一(?=[\u3400-\u9FFF]{2,4}[路街])(?![心德])/;
+const STREET_ITEM_PATTERN = /(?:[路段號]|[^老]街|大道|\d巷) ?$/;
 const HOUSE_NUMBER_PATTERN =
   /^(?: ?\d{1,3} ?弄)?(?: ?\d{1,4}(?:[之-]\d{1,3})? ?號(?:之\d{1,2})?(?: ?\d{1,2} ?樓(?! ?\/)(?:之\d{1,2})?)?)?/;
 // 東區 is also a quarter of Taipei, and 新社區 and 大社區 also mean a new and a large housing complex.
 const COMMON_WORD_DISTRICT_PATTERN = /^.區$|[社市園]區$/;
-const NEARBY_PATTERN = /(?:[近鄰往到距達]|直通)$/;
+const NEARBY_PATTERN = /(?:[近鄰往到距達]|直通|至 ?)$/;
 
 /** The city stays null when several cities have the district and neither the ad nor `roadNames` tells them apart. */
 export function extractAddress(
@@ -43,13 +44,18 @@ export function extractAddress(
 ): Pick<ListingFields, 'address' | 'city' | 'district'> {
   const candidates = removeBusinessAddresses(cells.flatMap((cell, index) => listCandidates(cell, cells, index)));
   const best = maxBy(candidates, 'score');
-  if (best === undefined || isListOfRegions(best, candidates)) {
+  if (best === undefined) {
+    return {address: formatStreetAddress(findOnlyStreetItem(cells)) || null, city: null, district: null};
+  }
+  if (isListOfRegions(best, candidates)) {
     return {address: null, city: null, district: null};
   }
   // Forms can state the district and the street in separate fields.
   const region = best.region.cities.length > 0 ? best.region : (candidates.find(hasDistrict)?.region ?? best.region);
   const streetAddress =
-    best.streetAddress ?? candidates.find((other) => other.region.cities.length === 0)?.streetAddress;
+    best.streetAddress ??
+    candidates.find((other) => other.region.cities.length === 0)?.streetAddress ??
+    findOnlyStreetItem(cells);
   const {district} = region;
   const cityFilters = [
     () => true,
@@ -57,7 +63,7 @@ export function extractAddress(
     (city: string) => roadNames?.get(`${city}${district}`)?.has(streetAddress?.street.road ?? ''),
   ];
   const city = cityFilters.map((filter) => region.cities.filter(filter)).find(({length}) => length === 1)?.[0] ?? null;
-  const streetText = streetAddress ? formatStreet(streetAddress.street) + streetAddress.houseNumber : '';
+  const streetText = formatStreetAddress(streetAddress);
   const address = district === null && streetText === '' ? null : `${city ?? ''}${district ?? ''}${streetText}`;
   return {address, city, district};
 }
@@ -74,7 +80,9 @@ function listCandidates(cell: AdCell, cells: readonly AdCell[], cellIndex: numbe
     const textBefore = cell.text.slice(Math.max(0, region.start - 2), region.start);
     const textAfter = cell.text.slice(region.end, region.end + MAX_STREET_LENGTH);
     const isLabeled = addressLabels.length > 0;
-    const streetAddress = parseStreetAddress(textAfter) ?? parseContinuedStreet(textAfter, isLabeled, cells, cellIndex);
+    const streetAddress =
+      parseStreetAddress(textAfter) ??
+      parseContinuedStreet(textAfter, isLabeled || region.hasCityName, cells, cellIndex);
     const isStandalone = !HAN_PATTERN.test(textBefore.slice(-1) + textAfter.charAt(0));
     const isCommonWord =
       COMMON_WORD_DISTRICT_PATTERN.test(region.district ?? '') && !region.hasCityName && !isStandalone;
@@ -121,19 +129,35 @@ function parseAddressWithoutRegion(cellText: string, label: Label): AddressCandi
   return streetAddress === null ? [] : [{region, streetAddress, score: SCORES.label}];
 }
 
-/** The street can be in the next cell, and a labeled address can wrap in the middle of the road's name. */
+/** Finds a street that is an item of its own, as in 大安區|整層住家|復興南路二段. Several such streets are a map's. */
+function findOnlyStreetItem(cells: readonly AdCell[]): StreetAddress | null {
+  const [streetAddress = null, ...otherStreetAddresses] = cells
+    .flatMap(({text}) => text.split(/[|,()]/))
+    .filter((item) => STREET_ITEM_PATTERN.test(item) && findRegionMentions(item).length === 0)
+    .map(parseStreetAddress)
+    .filter(isWholeStreet);
+  return otherStreetAddresses.length === 0 ? streetAddress : null;
+}
+
+/** The street can be in the next cell, and a labeled or full address can wrap in the middle of the road's name. */
 function parseContinuedStreet(
   textAfter: string,
-  isLabeled: boolean,
+  canWrap: boolean,
   cells: readonly AdCell[],
   cellIndex: number,
 ): StreetAddress | null {
-  if (!(isLabeled ? /^[ \-\u3400-\u9FFF]{0,4}$/ : /^[ \-|/]{0,3}$/).test(textAfter)) {
+  if (!(canWrap ? /^[ \-\u3400-\u9FFF]{0,4}$/ : /^[ \-|/]{0,3}$/).test(textAfter)) {
     return null;
   }
   const neighbors = [findNeighbor(cells, cellIndex, 'right', 6), findNeighbor(cells, cellIndex, 'below', 1)];
-  const streetAddresses = neighbors.map((neighbor) => neighbor && parseStreetAddress(textAfter + neighbor.text));
-  return streetAddresses.find((streetAddress) => streetAddress && !streetAddress.isInSentence) ?? null;
+  const streetAddresses = neighbors
+    .filter((neighbor) => neighbor !== undefined)
+    .map(({text}) => parseStreetAddress(textAfter + text.replace(/^地址:/, '')));
+  return streetAddresses.find(isWholeStreet) ?? null;
+}
+
+function isWholeStreet(streetAddress: StreetAddress | null): boolean {
+  return streetAddress !== null && !streetAddress.isInSentence;
 }
 
 function parseStreetAddress(text: string): StreetAddress | null {
@@ -145,6 +169,10 @@ function parseStreetAddress(text: string): StreetAddress | null {
   const houseNumber = HOUSE_NUMBER_PATTERN.exec(streetText.slice(match.length))?.[0] ?? '';
   const isInSentence = houseNumber === '' && HAN_PATTERN.test(streetText.charAt(match.length));
   return {street: match.street, houseNumber: houseNumber.replaceAll(' ', ''), isInSentence};
+}
+
+function formatStreetAddress(streetAddress: StreetAddress | null): string {
+  return streetAddress === null ? '' : formatStreet(streetAddress.street) + streetAddress.houseNumber;
 }
 
 function scoreStreet({isInSentence}: StreetAddress): number {

@@ -17,7 +17,12 @@ export interface Area {
 const AREA_PATTERN =
   /(?<![\d.li]|\d,)(\d{1,5}(?:[,.]\d{1,4}){0,2}|[一二兩三四五六七八九十][一二三四五六七八九十百]{0,4}(?=坪))( ?(?:坪|m2|平方公尺|平方米|平米|ping))?/g;
 const RANGE_START_PATTERN = /^ ?[~\-至到、] ?\d[\d.]{0,6} ?坪|^以[上下內]/;
-const RANGE_END_PATTERN = /\d ?坪? ?[~\-至到] ?$/;
+const RANGE_END_PATTERN = /\d ?坪? ?[~\-至到] ?$|(?<![\d,])\d\d坪?、$|(?<![\d,])[2-9]\d\/[2-9]\d\/$/;
+// A development lists its floor plans, as in 2房(28坪)、3房(42坪).
+const FLOOR_PLANS_PATTERN = /房[ (]{0,2}[\d.~-]{1,9} ?坪[ )、,|/]{1,4}[\d二兩三四]房[ (]{0,2}[\d.~-]{1,9} ?坪/;
+// A cell of only these characters lists facts, as in 整層住家|3房2廳|28坪|4f/5f, and is not a title.
+const FACT_LIST_PATTERN =
+  /^(?:[^\u3400-\u9FFF]|[房廳衛坪樓層年約]|整層住家|獨立套房|分租套房|雅房|電梯大樓|公寓|頂層加蓋){1,60}$/;
 const OTHER_UNIT_PATTERN = /^ ?(?:[%萬元年個房廳衛米f]|樓(?![層別高])|[/~-]\d)/;
 
 /** How strongly each label says that its value is the total. Areas of parts serve only when no total is shown. */
@@ -32,12 +37,13 @@ const TOTAL_SCORES: Partial<Record<LabelRole, number | null>> = {
   otherArea: null,
   parking: null,
 };
-const SCORES = {unlabeled: 10, afterFeature: 7, confirmed: 8, standalone: 2, decimal: 1};
+const SCORES = {unlabeled: 10, afterFeature: 7, confirmed: 8, standalone: 2, factList: 2, decimal: 1, partial: -6};
 const MAX_USUAL_PARKING_AREA_PING = 25;
 const MAX_PARKING_SHARE = 0.6;
 
 export function findAreas(cells: readonly AdCell[]): Area[] {
-  return findMentions(cells, AREA_PATTERN).flatMap((mention) => {
+  const homeCells = cells.filter(({text}) => !FLOOR_PLANS_PATTERN.test(text));
+  return findMentions(homeCells, AREA_PATTERN).flatMap((mention) => {
     const [numeral = '', unit] = mention.groups;
     const label = findAreaLabel(mention);
     const isRange = RANGE_START_PATTERN.test(mention.textAfter) || RANGE_END_PATTERN.test(mention.textBefore);
@@ -91,7 +97,7 @@ function isAreaWithoutUnit({label, text, textAfter}: Mention): boolean {
   if (label === undefined || !(label.role in TOTAL_SCORES) || OTHER_UNIT_PATTERN.test(textAfter)) {
     return false;
   }
-  return text.includes('.') || /坪|面積|權狀/.test(label.text);
+  return text.includes('.') || /坪|面積|權狀|area|size|ping/.test(label.text);
 }
 
 function scoreTotalArea({mention, label, value}: Area): number | null {
@@ -100,11 +106,16 @@ function scoreTotalArea({mention, label, value}: Area): number | null {
   if (isDoubtfulParking || (label?.isFeature && label.text.endsWith(' '))) {
     labelScore = SCORES.afterFeature;
   }
-  if (labelScore === null) {
-    return null;
-  }
+  return labelScore === null ? null : labelScore + scoreContext(mention);
+}
+
+function scoreContext(mention: Mention): number {
+  const isPartial = /不含[車公][^\d]{0,5}$/.test(mention.textBefore) || /^ ?\(不含[車公]/.test(mention.textAfter);
+  const decimalScore = mention.text.includes('.') ? SCORES.decimal : 0;
   return (
-    labelScore + (isStandalone(mention) ? SCORES.standalone : 0) + (mention.text.includes('.') ? SCORES.decimal : 0)
+    (isStandalone(mention) ? SCORES.standalone : 0) +
+    (FACT_LIST_PATTERN.test(mention.cell.text) ? SCORES.factList : decimalScore) +
+    (isPartial ? SCORES.partial : 0)
   );
 }
 

@@ -19,9 +19,12 @@ const LEVEL = `(?:b|地下 ?)?${COUNT}`;
 const UNIT = '(?: ?(?:f(?![a-z])|[樓層]))';
 const NUMBER_START = '(?<![\\d.一二三四五六七八九十]|\\d,(?=\\d{3}))';
 const LEVEL_RANGE = `(${LEVEL})${UNIT}?(?:之\\d{1,2})?(?: ?[~\\-+至] ?${LEVEL}${UNIT}?)?`;
+const UNNUMBERED_LEVEL = '整棟|全棟?|頂[樓層]?加蓋?|頂樓|[高中低]樓層|--';
+const PAIR_SEPARATOR = ' ?/ ?| ?[/(,]? ?(?:總?共|總樓[層高]|總):? ?|(?<=f) ?\\((?=\\d{1,2}f\\))';
+const OTHER_UNIT = '[廳衛年人]|萬(?!華)|分(?!租)|房(?![型東屋])|坪(?!數)';
 const FLOOR_PAIR_PATTERN = new RegExp(
-  `${NUMBER_START}(?:${LEVEL_RANGE}|整棟|全棟|頂[樓層]?加蓋?|頂樓)` +
-    `(?: ?/ ?| ?[/(,]? ?(?:總?共|總樓[層高]|總):? ?)(${COUNT})(?![\\d.]| ?[房廳衛坪年萬人分]|,\\d{3})${UNIT}?`,
+  `${NUMBER_START}(?:${LEVEL_RANGE}|${UNNUMBERED_LEVEL})` +
+    `(?:${PAIR_SEPARATOR})(${COUNT})(?![\\d.]| ?(?:${OTHER_UNIT})|,\\d{3})${UNIT}?`,
   'g',
 );
 const SINGLE_FLOOR_PATTERN = new RegExp(`${NUMBER_START}${LEVEL_RANGE}(?![\\d.](?<![f樓層].))`, 'g');
@@ -60,11 +63,12 @@ export function extractIsRooftopAddition(cells: readonly AdCell[]): boolean | nu
   return selectBestValue(candidates);
 }
 
-/** Without a unit or a label, a pair such as 1/8 is a page counter, a date or a score. */
-function createPairCandidate({text, groups, label, phraseLabel}: Mention): Candidate<Floors>[] {
+/** Without a unit or a label, a pair such as 1/8 is a page counter, a date or a score, unless it follows the area. */
+function createPairCandidate({text, groups, label, phraseLabel, textBefore, textAfter}: Mention): Candidate<Floors>[] {
+  const isItemAfterArea = /坪 ?\| ?$/.test(textBefore) && /^ ?(?:\||$)/.test(textAfter);
   const isLabeled = label?.role === 'floor' || label?.role === 'totalFloors';
   const isParking = phraseLabel?.role === 'parking' && !phraseLabel.isFeature && text.startsWith('b');
-  if (isParking || !(isLabeled || UNIT_PATTERN.test(text))) {
+  if (isParking || !(isLabeled || isItemAfterArea || UNIT_PATTERN.test(text))) {
     return [];
   }
   return [{value: {floor: parseLevel(groups[0]), totalFloors: parseLevel(groups[1])}, score: isLabeled ? 1 : 0}];
@@ -75,8 +79,10 @@ function isFloorNumber({text, label, textAfter}: Mention): boolean {
   return UNIT_PATTERN.test(text) || (isLabeled && NUMBER_END_PATTERN.test(textAfter));
 }
 
-function isTotalFloors({label, textBefore}: Mention): boolean {
-  return label?.role === 'totalFloors' || /(?:共|整棟) ?$/.test(textBefore);
+function isTotalFloors({label, textBefore, textAfter}: Mention): boolean {
+  return (
+    label?.role === 'totalFloors' || /(?:共|整棟) ?$/.test(textBefore) || /^(?:公寓|華廈)的.{1,2}樓/.test(textAfter)
+  );
 }
 
 /** Floors without a label count only when the most prominent ones agree. */

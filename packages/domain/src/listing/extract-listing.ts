@@ -1,6 +1,6 @@
+import type {DealType} from '../notes/note-enums.ts';
 import {type AdCell, buildAdCells, MAX_AD_TEXT_LENGTH} from './ad-cells.ts';
 import {type Amount, findAmounts} from './amounts.ts';
-import type {Mention} from './candidates.ts';
 import {inferDealType, isHomeRequest} from './deal-wording.ts';
 import {extractAddress, type RoadNames} from './extract-address.ts';
 import {type Area, extractAreas, findAreas} from './extract-areas.ts';
@@ -14,8 +14,9 @@ import {
   promoteConfirmedPrices,
   selectPrice,
 } from './extract-price.ts';
+import {keepFirstCard} from './first-card.ts';
 import {LISTING_FIELD_NAMES, type ListingFields, type TextLine} from './listing-fields.ts';
-import {keepFirstCard, removeAgencyAddresses, removeOtherHomeSections} from './main-listing.ts';
+import {removeAgencyAddresses, removeOtherHomeSections, removeSearchFilters} from './main-listing.ts';
 import {isConsistentWithUnitPrice, isLeadingDigitLost} from './unit-price-checks.ts';
 
 export {MAX_AD_TEXT_LENGTH, type RoadNames};
@@ -41,22 +42,35 @@ const MAX_CROSS_CHECK_COUNT = 8;
  * `district` can be set without `city` when several cities have a district of that name.
  */
 export function extractListing(lines: readonly TextLine[], {roadNames}: ExtractionOptions = {}): ListingFields {
-  const adCells = removeAgencyAddresses(removeOtherHomeSections(buildAdCells(lines)));
-  const {amounts, areas, unitPrices, prices, evidence} = collectNumbers(adCells);
-  const leadingPrice = selectPrice(prices, evidence.wordingDealType);
-  if (isHomeRequest(joinCellTexts(adCells), leadingPrice !== null)) {
+  const adCells = removeAgencyAddresses(removeOtherHomeSections(removeSearchFilters(buildAdCells(lines))));
+  const adText = joinCellTexts(adCells);
+  const wordingDealType = inferDealType(adText);
+  const adPrices = collectNumbers(adCells, wordingDealType).prices;
+  const leadingPrice = selectPrice(adPrices, wordingDealType);
+  if (isHomeRequest(adText, leadingPrice !== null)) {
     return Object.fromEntries(LISTING_FIELD_NAMES.map((name) => [name, null])) as ListingFields;
   }
+  const homeCells = leadingPrice === null ? adCells : keepFirstCard(adCells, leadingPrice, adPrices);
+  return extractHome(homeCells, wordingDealType, roadNames);
+}
 
-  const cells = leadingPrice === null ? adCells : keepFirstCard(adCells, leadingPrice, prices);
-  const cardCells = new Set(cells);
-  const isInCard = ({mention}: {mention: Mention}): boolean => cardCells.has(mention.cell);
-  const cardPrices = promoteConfirmedPrices(prices, evidence).filter(({amount}) => isInCard(amount));
-  const bestPrice = selectPrice(cardPrices, evidence.wordingDealType);
-  const costs = amounts.filter((amount) => amount !== bestPrice?.amount && isInCard(amount));
-  const dealType = bestPrice?.dealType ?? evidence.wordingDealType;
+export function extractListingFromText(text: string): ListingFields {
+  const lineTexts = text.slice(0, MAX_AD_TEXT_LENGTH).split(/[\r\n\u2028\u2029]/);
+  return extractListing(lineTexts.map((lineText) => ({text: lineText})));
+}
+
+/** `cells` describe one home. */
+function extractHome(
+  cells: readonly AdCell[],
+  wordingDealType: DealType | null,
+  roadNames: RoadNames | undefined,
+): ListingFields {
+  const {amounts, areas, unitPrices, prices, evidence} = collectNumbers(cells, wordingDealType);
+  const bestPrice = selectPrice(promoteConfirmedPrices(prices, evidence), wordingDealType);
+  const costs = amounts.filter((amount) => amount !== bestPrice?.amount);
+  const dealType = bestPrice?.dealType ?? wordingDealType;
   const areaFields = extractAreas(
-    areas.filter(isInCard),
+    areas,
     (areaPing) => bestPrice !== null && isConsistentWithUnitPrice(bestPrice.value, areaPing, unitPrices),
   );
   const price =
@@ -77,12 +91,7 @@ export function extractListing(lines: readonly TextLine[], {roadNames}: Extracti
   };
 }
 
-export function extractListingFromText(text: string): ListingFields {
-  const lineTexts = text.slice(0, MAX_AD_TEXT_LENGTH).split(/[\r\n\u2028\u2029]/);
-  return extractListing(lineTexts.map((lineText) => ({text: lineText})));
-}
-
-function collectNumbers(cells: readonly AdCell[]): AdNumbers {
+function collectNumbers(cells: readonly AdCell[], wordingDealType: DealType | null): AdNumbers {
   const amounts = findAmounts(cells);
   const areas = findAreas(cells);
   const checkedAreas = areas.slice(0, MAX_CROSS_CHECK_COUNT);
@@ -91,7 +100,7 @@ function collectNumbers(cells: readonly AdCell[]): AdNumbers {
     .slice(0, MAX_CROSS_CHECK_COUNT)
     .map(({value}) => value);
   const evidence: PriceEvidence = {
-    wordingDealType: inferDealType(joinCellTexts(cells)),
+    wordingDealType,
     hasArea: areas.length > 0,
     isConfirmed: (price) => checkedAreas.some(({value}) => isConsistentWithUnitPrice(price, value, unitPrices)),
   };

@@ -33,9 +33,20 @@ const MAX_USUAL_PARKING_PRICE = 5_000_000;
 const MAX_UNLABELED_FEE = 6000;
 const UNMARKED_RENT_RANGE = {min: 3000, max: 200_000};
 
-const SCORES = {label: 4, confirmed: 4, fullUnit: 3, currency: 2, largeText: 3, standalone: 1, doubtfulLabel: -2};
+const SCORES = {
+  label: 4,
+  confirmed: 4,
+  fullUnit: 3,
+  currency: 2,
+  roundedRent: 1,
+  largeText: 3,
+  standalone: 1,
+  smallShare: -2,
+  doubtfulLabel: -2,
+};
 const LARGE_TEXT_SIZE = 1.25;
 const MIN_REDUCED_PRICE_RATIO = 0.7;
+const MAX_SMALL_SHARE = 0.25;
 /** How far apart an earlier and a current price can be, in characters within a cell and in text heights otherwise. */
 const MAX_PRICE_CHANGE_DISTANCES = {cell: 24, row: 5, column: 2};
 
@@ -51,9 +62,11 @@ export function listPriceCandidates(amounts: readonly Amount[], evidence: PriceE
     return isPlausible && !isRangeOfHomes(amount, price.dealType) ? [{...price, amount}] : [];
   });
   const largestSize = prices.reduce((size, price) => Math.max(size, getTextSize(price)), 0);
+  const highestValue = prices.reduce((value, price) => Math.max(value, price.value), 0);
   return prices.map((price) => {
     const sizeScore = getTextSize(price) * LARGE_TEXT_SIZE >= largestSize ? SCORES.largeText : 0;
-    return {...price, value: Math.round(price.value), score: scoreNotation(price.amount) + sizeScore};
+    const shareScore = isSmallShare(price, highestValue) ? SCORES.smallShare : 0;
+    return {...price, value: Math.round(price.value), score: scoreNotation(price.amount) + sizeScore + shareScore};
   });
 }
 
@@ -116,6 +129,12 @@ function chooseRentOrSale(
   return isRentLikelier && rent.score >= sale.score && !isCurrentTenancy ? rent : sale;
 }
 
+/** Beside a much higher sale price, an unlabeled amount is a reduction, a price per ping or the price of parking. */
+function isSmallShare({dealType, value, amount}: Omit<PriceCandidate, 'score'>, highestValue: number): boolean {
+  const maxValue = Math.min(MAX_SMALL_SHARE * highestValue, MAX_USUAL_PARKING_PRICE);
+  return dealType === 'buy' && amount.role === undefined && value <= maxValue;
+}
+
 /** A range of sale prices or of round rents describes a development or a search filter, not one home. */
 function isRangeOfHomes({isRangeEnd, value, mention}: Amount, dealType: DealType): boolean {
   return isRangeEnd && (dealType === 'buy' || (value % 10_000 === 0 && /[05],?000\D{1,4}$/.test(mention.textBefore)));
@@ -154,14 +173,18 @@ function isOtherQuantity({role, value, isMonthly, mention: {label, phraseLabel}}
 
 /** Tables omit the 萬 of a sale price, and a recognizer misses a small 萬 beside large digits. */
 function isMultiplierMissing({value, role, hasMultiplier, mention}: Amount, evidence: PriceEvidence): boolean {
-  if (hasMultiplier || mention.text.includes('元')) {
+  if (hasMultiplier) {
     return false;
   }
   if (evidence.isConfirmed(value * TEN_THOUSAND)) {
     return true;
   }
+  const isLargeText = mention.cell.relativeSize >= LARGE_TEXT_SIZE;
+  if (mention.text.includes('元') && !(isLargeText && evidence.wordingDealType === 'buy')) {
+    return false;
+  }
   if (evidence.wordingDealType === null) {
-    const isProminent = isPriceRole(role) || mention.cell.relativeSize >= LARGE_TEXT_SIZE;
+    const isProminent = isPriceRole(role) || isLargeText;
     return role === 'salePrice' || (isProminent && evidence.hasArea && value < UNMARKED_RENT_RANGE.min);
   }
   const isTypicalRent = value >= TEN_THOUSAND && value % 500 === 0;
@@ -178,23 +201,27 @@ function isDealTypeAmbiguous({value, role, hasMultiplier, hasCurrency}: Amount, 
 function isBarePrice({mention, value}: Amount, evidence: PriceEvidence): boolean {
   const isRoundRent = value % 100 === 0 && isInRange(value, UNMARKED_RENT_RANGE) && evidence.wordingDealType !== 'buy';
   if (!BARE_PRICE_PREFIX_PATTERN.test(mention.textBefore) || !BARE_PRICE_SUFFIX_PATTERN.test(mention.textAfter)) {
-    const isOwnWord = /(?:^|[^號覽:] )$/.test(mention.textBefore) && /^(?:$|[ 含])/.test(mention.textAfter);
-    return isOwnWord && isRoundRent && evidence.wordingDealType === 'rent';
+    const isOwnWord = /(?:^[[【]?|[^號覽:] )$/.test(mention.textBefore) && /^(?:$|[ 含\]】])/.test(mention.textAfter);
+    return isOwnWord && isRoundRent && (evidence.wordingDealType === 'rent' || evidence.hasArea);
   }
   const isGrouped = /\d[,.]\d{3}$/.test(mention.text);
   const isHeadline = mention.cell.relativeSize >= LARGE_TEXT_SIZE && /^(?!591$|202\d$|0)\d{3,5}$/.test(mention.text);
   return isGrouped || isRoundRent || isHeadline || evidence.isConfirmed(value * TEN_THOUSAND);
 }
 
-function scoreNotation({role, mention, isMonthly, hasMultiplier, hasCurrency}: Amount): number {
+function scoreNotation({value, role, mention, isMonthly, hasMultiplier, hasCurrency}: Amount): number {
   let score = isStandalone(mention) ? SCORES.standalone : 0;
   if (role !== undefined) {
     score += isPriceRole(role) && role !== 'earlierPrice' ? SCORES.label : SCORES.doubtfulLabel;
   }
-  if (isMonthly || hasMultiplier) {
+  if (isMonthly || (hasMultiplier && value >= PLAUSIBLE_PRICES.buy.min)) {
     return score + SCORES.fullUnit;
   }
-  return hasCurrency ? score + SCORES.currency : score;
+  if (hasCurrency) {
+    return score + SCORES.currency;
+  }
+  // Titles and map markers round a rent, as in 1.8萬.
+  return hasMultiplier ? score + SCORES.roundedRent : score;
 }
 
 function getTextSize({amount}: {amount: Amount}): number {

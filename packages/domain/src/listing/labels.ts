@@ -5,12 +5,14 @@ const LABEL_SOURCES = {
     '押金|保證金|訂金|斡旋金?|額外費用|其他費用|(?:水電|[水電雜]|瓦斯|網路|清潔|服務|仲介|垃圾|寵物|停車)費|第四臺|' +
     '自備款?|頭期款?|首付款?|[月年]付金?|月繳|月供|房貸|貸款|可貸|本息|租補後?|(?:租金|租屋)?補[貼助]後?(?:租金)?|預算|' +
     '成交(?:總價|行情|紀錄)?|實價(?:登錄)?|實登|行情|[估鑑出]價|收租|月收|年收|租金收[入益]|[直已下大狂]?降(?!價?[後至到為])價?|現省|' +
-    '折扣|耗資|斥資|[增契]值?稅|獎金',
+    '折扣|價差|耗資|斥資|[增契]值?稅|獎金|總(?:費用|支出|成本)|' +
+    // Search settings, statistics and estimates.
+    '(?:最[低高]|平均|預[測估]|建議|合理|目標)(?:月?租金|[總售房]?價格?)|(?:租金|總價|價格)(?:[上下]限|中位數)',
   earlierPrice: '原(?:[售開總]?價|租金?)',
   managementFee: '管理費|管費|(?<=/)管理(?=:|$)',
   parking: '停?車位(?:售價|租金|費|資料|類型|型式|樓層|編號)?|車庫',
   salePrice: '(?:委託|銷售|房屋)?[總售開]價金?|委託價|售金|[特底賣]價|(?<![預銷])售',
-  rentPrice: '月租金?|租金|房租|(?<![\\u3400-\\u9FFF])租(?![\\u3400-\\u9FFF])',
+  rentPrice: '月租金?|租金|房租|(?<![\\u3400-\\u9FFF])租(?![\\u3400-\\u9FFF])|\\brent(?="?:)',
   price: '價格|價錢|[現房]價|金額|price',
   interiorArea: '主(?:建物?)? ?[+十加含及&]? ?(?:陽臺?|附屬?(?:建物)?)|室內(?:實坪|使用)?|實坪',
   mainArea: '主建物?|(?<![\\u3400-\\u9FFF])主(?= ?\\d)',
@@ -18,18 +20,18 @@ const LABEL_SOURCES = {
   balconyArea: '陽臺',
   usableArea: '(?:可|實際)?使用(?=坪|面積| ?約?\\d)',
   otherArea:
-    '公設比?|公共設施|共[有用同](?:使用)?(?:部[分份])?|[大小]公(?![寓園])|土地(?:持[分份])?|地坪|持分|[基占佔建農]地|' +
+    '(?:最[小大低]|平均)坪數|公設(?:比|建坪)?|公共設施|共[有用同](?:使用)?(?:部[分份])?|[大小]公(?![寓園])|土地(?:持[分份])?|地坪|持分|[基占佔建農]地|' +
     '(?<![\\u3400-\\u9FFF])地(?= ?\\d)|雨遮|[露花平]臺|騎樓|庭院|中庭|增建|夾層|客廳|主臥|地下室',
   totalArea: '權狀|總建坪?|建坪|(?:建物|產權)?登記|總(?=坪|面積)|(?<![\\u3400-\\u9FFF])建(?![\\u3400-\\u9FFF])',
-  area: '建物(?=總?[坪面]|[ :]{0,2}\\d|$)|坪數|面積',
-  totalFloors: '總樓[層高]?數?|總層數|樓高|層數|地上(?:樓?層數?)?',
-  floor: '(?:所在|出租|出售)?樓[層別](?: ?/ ?(?:總?樓[高層]數?))?|層次|位於(?= ?\\d{1,2} ?[f樓])',
+  area: '建物(?=總?[坪面]|[ :]{0,2}\\d|$)|坪數|面積|\\b(?:area|size|ping)(?="?:|$)',
+  totalFloors: '總樓[層高]?數?|總層數|建[物築]樓層|樓高|(?<!地下)層數|地上(?:樓?層數?)?',
+  floor: '(?:所在|出租|出售)?樓[層別](?: ?/ ?(?:總?樓[高層]數?))?|層次|位於(?= ?\\d{1,2} ?[f樓])|\\bfloor(?="?:|$)',
   age: '[屋房樓]齡|屋[齒令](?= ?:? ?\\d|$)',
   duration: '租期|[租合簽]約|短租|最短|至少|年限|保固|寬限期?|年資|經驗',
   rooms: '格局|房型|房/廳/衛',
   agencyAddress: '(?:公司|門市|店[家頭面]?|營業|服務|聯絡|通訊)地址|店址|接待(?:中心|會館)',
   homeAddress: '(?:物件|房屋|建物|標的|案件|租屋|出租)(?:地[址點]|位置|[座坐]落)|門牌(?:地址)?|[座坐]落',
-  address: '地址|住址|地點|位置|路段|地區|區域|行政區',
+  address: '地址|住址|地點|位置|路[段名]|街道|地區|區域|行政區|address|location',
 };
 
 export type LabelRole = keyof typeof LABEL_SOURCES;
@@ -51,16 +53,18 @@ const LABEL_ROLES = Object.keys(LABEL_SOURCES) as LabelRole[];
 const LABEL_NOUN = '(?:登記|權狀)?總?(?:坪數|面積|坪|價[格位]?|金額|試算|用(?!途))?';
 const LABEL_FILLER =
   '\\([^()\\d]{0,12}\\)|\\(m2\\)|不?含(?:車位?|公設|管理費|管)|坡道|[升昇]降|平面|機械|式|車位|另[計租售購加]|' +
-  '[ :】\\])」>=]|-(?!\\d)|大?約|為|每個?月|/月|合?計|僅|只要|最高';
+  '[ :】\\])」》>="]|-(?!\\d)|大?約|為|第(?!四臺)|每個?月|/月|合?計|僅|只要|最高';
+// A bar or slash usually separates items. It follows a label only in a cell with one item, as in 權狀|32.5坪.
+const LABEL_SEPARATOR = '(?<=^[\\u3400-\\u9FFF]{2,4} ?)[|/](?= ?[\\d$][^|]{0,12}$)';
 const LABEL_PATTERN = new RegExp(
-  `(?:(${Object.values(LABEL_SOURCES).join(')|(')}))${LABEL_NOUN}(?:${LABEL_FILLER}){0,12}`,
+  `(?:(${Object.values(LABEL_SOURCES).join(')|(')}))${LABEL_NOUN}(?:${LABEL_FILLER}|${LABEL_SEPARATOR}){0,12}`,
   'g',
 );
 
 const FEATURE_ROLES: readonly LabelRole[] = ['parking', 'managementFee', 'balconyArea', 'otherArea', 'otherAmount'];
 const FEATURE_PREFIX_PATTERN = /(?:[含有附包免無帶配送房廳衛大雙低可+]|獨立|平面|機械|坡平|申請|衛 ?\d ?)$/;
-// Listing sites put these badges and links next to the price.
-const BADGE_PATTERN = /^(?:(?:租補|.{0,2}補[貼助]|降價)(?: |$)|(?:實價登錄|.{2}試算|.{0,2}行情|估價)[ >]{0,2}$)/;
+// Listing sites put these badges next to the price.
+const BADGE_PATTERN = /^(?:(?:租補|.{0,2}補[貼助]|降價)(?: |$)|.{2}試算[ >]{0,2}$)/;
 
 export function findLabels(text: string): Label[] {
   return [...text.matchAll(LABEL_PATTERN)].flatMap((match) => {

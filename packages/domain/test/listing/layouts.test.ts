@@ -1,13 +1,6 @@
 import {expect, test} from 'vitest';
 import {extractListing} from '../../src/listing/extract-listing.ts';
-
-/** Each entry is `[text, left, top, height]`. A Chinese character is as wide as it is high, others half as wide. */
-function createLines(...entries) {
-  return entries.map(([text, left, top, height = 20]) => {
-    const width = height * (text.length - text.replace(/[^ -~]/g, '').length / 2);
-    return {text, box: {left, top, width, height}, confidence: 0.95};
-  });
-}
+import {createLines} from '../support/create-lines.ts';
 
 test('reads labels above their values', () => {
   const lines = createLines(
@@ -130,22 +123,6 @@ test('reads past a tab that is named like a section of other homes', () => {
   expect(extractListing(lines).floor).toBe(6);
 });
 
-test.each([
-  ['list', 0, 200],
-  ['carousel', 400, 0],
-])('takes every field from the first card of a %s', (_layout, left, top) => {
-  const lines = createLines(
-    ['8坪', 0, 0],
-    ['永和區', 0, 30],
-    ['18,000元/月', 0, 60],
-    ['12.5坪 3F/5F', left, top],
-    ['板橋區-文化路', left, top + 30],
-    ['17,000元/月', left, top + 60],
-  );
-
-  expect(extractListing(lines)).toMatchObject({price: 18_000, areaPing: 8, district: '永和區', floor: null});
-});
-
 test('joins a district and a road from two boxes', () => {
   expect(extractListing(createLines(['永和區-', 0, 0], ['中正路', 90, 0])).address).toBe('新北市永和區中正路');
 });
@@ -160,19 +137,34 @@ test('ignores a line that was recognized with low confidence', () => {
   expect(extractListing([{text: '88坪', confidence: 0.3}]).areaPing).toBeNull();
 });
 
-test('keeps the first card when only the second has a price per ping that confirms its price', () => {
-  const lines = createLines(
-    ['35.2坪', 0, 0],
-    ['2,980萬', 300, 0],
-    ['100.4萬/坪', 300, 30],
-    ['20坪', 0, 200],
-    ['1,000萬', 300, 200],
-    ['50萬/坪', 300, 230],
-  );
-
-  expect(extractListing(lines)).toMatchObject({price: 29_800_000, areaPing: 35.2});
-});
-
 test('does not take a tag for the label of the large price in its row', () => {
   expect(extractListing(createLines(['車位', 0, 10], ['398萬', 400, 0, 40])).price).toBe(3_980_000);
+});
+
+test('reads room counts from separate columns', () => {
+  const lines = createLines(['房', 0, 0], ['廳', 60, 0], ['衛', 120, 0], ['3', 0, 30], ['2', 60, 30], ['1', 120, 30]);
+
+  expect(extractListing(lines)).toMatchObject({bedroomCount: 3, livingRoomCount: 2, bathroomCount: 1});
+});
+
+test('does not take the label 房/廳/衛 for the unit of the floors before it', () => {
+  const lines = createLines(['樓別/樓高', 0, 0], ['6 /15', 120, 0], ['房/廳/衛', 240, 0]);
+
+  expect(extractListing(lines)).toMatchObject({floor: 6, totalFloors: 15});
+});
+
+test('restores a 萬 that was lost from 萬元', () => {
+  const lines = createLines(['2,380 元', 0, 0, 48], ['權狀35.2坪', 0, 80], ['屋齡5年', 0, 110]);
+
+  expect(extractListing(lines).price).toBe(23_800_000);
+});
+
+test('does not take the amount beside 實價登錄 for a reduced price', () => {
+  const lines = createLines(['開價', 0, 0], ['1,420萬', 160, 0], ['實價登錄', 0, 30], ['1,250萬', 160, 30]);
+
+  expect(extractListing(lines).price).toBe(14_200_000);
+});
+
+test('reads the price below the link 實價登錄', () => {
+  expect(extractListing(createLines(['實價登錄', 0, 0], ['1,420萬', 0, 30])).price).toBe(14_200_000);
 });

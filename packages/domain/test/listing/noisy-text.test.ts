@@ -13,6 +13,7 @@ test.each([
   ['980萬 84.66萬/坪 35.2坪', {price: null, areaPing: 35.2}],
   ['獨立套房l8坪l2F/4F', {areaPing: 8, floor: 2}],
   ['2房11衛', {livingRoomCount: 1, bathroomCount: 1}],
+  ['頂閤加蓋/5F', {floor: null, totalFloors: 5, isRooftopAddition: true}],
   ['1OF/1lF', {floor: 10, totalFloors: 11}],
   ['板桥区一文化路', {address: '新北市板橋區文化路'}],
   ['3房2廳2衛45坪3F/7F電梯大樓', {bathroomCount: 2, areaPing: 45, floor: 3, totalFloors: 7, buildingType: 'high_rise'}],

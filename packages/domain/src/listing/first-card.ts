@@ -1,0 +1,105 @@
+import sortBy from 'lodash/sortBy.js';
+import type {AdCell} from './ad-cells.ts';
+import {isStandalone} from './candidates.ts';
+import {isSameColumn, isSameRow} from './cell-geometry.ts';
+import {isPriceChange, type PriceCandidate} from './extract-price.ts';
+import type {TextBox} from './listing-fields.ts';
+import {AREA_PATTERN, PRICE_PATTERN} from './main-listing.ts';
+
+const STREET_ADDRESS_PATTERN = /[區市鎮鄉].{1,6}[路街]/;
+const HOME_FACT_PATTERN = new RegExp(
+  `${PRICE_PATTERN.source}|${AREA_PATTERN.source}|${STREET_ADDRESS_PATTERN.source}|\\df`,
+);
+/** The gap between two cards is at least this many times as high as any gap between the rows of a card. */
+const MIN_CARD_GAP_RATIO = 1.5;
+/** Detected boxes of equal text differ in height by up to this ratio. */
+const MAX_PRICE_HEIGHT_RATIO = 1.35;
+
+/**
+ * Keeps the first card of a list or carousel, so that a field that it lacks is not filled from the next card. Each
+ * card has a price that is aligned with `bestPrice` and styled like it.
+ */
+export function keepFirstCard(
+  cells: readonly AdCell[],
+  bestPrice: PriceCandidate,
+  candidates: readonly PriceCandidate[],
+): readonly AdCell[] {
+  if (countMatchingCells(cells, AREA_PATTERN) < 2 && countMatchingCells(cells, STREET_ADDRESS_PATTERN) < 2) {
+    return cells;
+  }
+  const priceBoxes = candidates
+    .filter((candidate) => candidate === bestPrice || isPriceOfOtherCard(bestPrice, candidate))
+    .map(({amount}) => amount.mention.cell.box);
+  const firstCard = findFirstCard(cells, priceBoxes);
+  const secondCard = findFirstCard(
+    cells.filter(({box}) => box.top > firstCard.bottom),
+    priceBoxes.filter(({top}) => top > firstCard.bottom),
+  );
+  // The screenshot of a scrolled list starts with the last rows of a card.
+  const isFirstCardCutOff =
+    countMatchingCells(firstCard.cells, AREA_PATTERN) === 0 &&
+    countMatchingCells(secondCard.cells, AREA_PATTERN) > 0 &&
+    countMatchingCells(firstCard.cells, HOME_FACT_PATTERN) < countMatchingCells(secondCard.cells, HOME_FACT_PATTERN);
+  return isFirstCardCutOff ? secondCard.cells : firstCard.cells;
+}
+
+function isPriceOfOtherCard(price: PriceCandidate, other: PriceCandidate): boolean {
+  const [mention, otherMention] = [price.amount.mention, other.amount.mention];
+  const [box, otherBox] = [mention.cell.box, otherMention.cell.box];
+  const isSameStyle =
+    other.dealType === price.dealType &&
+    other.amount.role === price.amount.role &&
+    isStandalone(otherMention) === isStandalone(mention) &&
+    Math.max(box.height, otherBox.height) <= MAX_PRICE_HEIGHT_RATIO * Math.min(box.height, otherBox.height);
+  const isAligned = isSameColumn(box, otherBox) || isSameRow(box, otherBox);
+  return isSameStyle && isAligned && other.value !== price.value && !isPriceChange(price, other);
+}
+
+/** `priceBoxes` is in reading order. */
+function findFirstCard(cells: readonly AdCell[], priceBoxes: readonly TextBox[]): {cells: AdCell[]; bottom: number} {
+  const [priceBox] = priceBoxes;
+  if (priceBox === undefined) {
+    return {cells: [], bottom: Infinity};
+  }
+  const boxBelow = priceBoxes.find((box) => box.top > priceBox.top && isSameColumn(priceBox, box));
+  const boxToRight = priceBoxes.find((box) => box.left > priceBox.left && isSameRow(priceBox, box));
+  const bottom = boxBelow
+    ? (findGapBetweenCards(cells, priceBox, boxBelow) ?? estimateCardEnd(cells, priceBox, boxBelow, 'top'))
+    : Infinity;
+  const right = boxToRight ? estimateCardEnd(cells, priceBox, boxToRight, 'left') : Infinity;
+  return {cells: cells.filter(({box}) => box.top <= bottom && box.left <= right), bottom};
+}
+
+/** Returns the top of the highest gap between two prices, if it is clearly higher than the others. */
+function findGapBetweenCards(cells: readonly AdCell[], priceBox: TextBox, nextPriceBox: TextBox): number | undefined {
+  const boxes = cells.map(({box}) => box).filter(({top}) => top > priceBox.top && top <= nextPriceBox.top);
+  const gaps: Pick<TextBox, 'top' | 'height'>[] = [];
+  let textBottom = priceBox.top + priceBox.height;
+  for (const {top, height} of sortBy(boxes, 'top')) {
+    gaps.push({top: textBottom, height: top - textBottom});
+    textBottom = Math.max(textBottom, top + height);
+  }
+  const [highestGap, secondGap] = sortBy(gaps, 'height').reverse();
+  const rowGapHeight = Math.max(secondGap?.height ?? 0, priceBox.height / 3);
+  return highestGap && highestGap.height > MIN_CARD_GAP_RATIO * rowGapHeight ? highestGap.top : undefined;
+}
+
+/** The distance between two prices is the size of a card, and a card starts at its first fact. */
+function estimateCardEnd(
+  cells: readonly AdCell[],
+  priceBox: TextBox,
+  nextPriceBox: TextBox,
+  edge: 'top' | 'left',
+): number {
+  const cardSize = nextPriceBox[edge] - priceBox[edge];
+  const factEdges = cells
+    .filter(({text}) => HOME_FACT_PATTERN.test(text))
+    .map(({box}) => box[edge])
+    .filter((factEdge) => factEdge > priceBox[edge] - cardSize);
+  const nextCardStart = Math.min(priceBox[edge], ...factEdges) + cardSize;
+  return Math.max(nextCardStart - priceBox.height / 2, priceBox[edge]);
+}
+
+function countMatchingCells(cells: readonly AdCell[], pattern: RegExp): number {
+  return cells.filter(({text}) => pattern.test(text)).length;
+}

@@ -16,6 +16,7 @@ interface CardListProps<Item> {
   /** Keeps the visible cards stationary when items are inserted above them. */
   keepsScrollAnchor?: boolean;
   onFirstItemVisible?(item: Item): void;
+  onScroll?(offset: number): void;
   header?: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
@@ -45,6 +46,7 @@ export function CardList<Item>({ref, ...props}: CardListProps<Item>): ReactEleme
           props.onFirstItemVisible?.(firstItemToken.item);
         }
       }}
+      onScroll={({nativeEvent}) => props.onScroll?.(nativeEvent.contentOffset.y)}
       ListHeaderComponent={props.header}
       ListFooterComponent={props.footer}
       ListEmptyComponent={props.emptyState}

@@ -77,6 +77,8 @@ function LoadedFeed({notes, query, reloadFeed, isLatest, emptyState}: LoadedFeed
   const listRef = useRef<LegendListRef>(null);
   const newestPublishedAt = notes[0]?.publishedAt ?? '';
   const [seenPublishedAt, setSeenPublishedAt] = useState(newestPublishedAt);
+  // A list that is too short to scroll shows an inserted note at once, without reporting it as visible.
+  const [isScrolled, setIsScrolled] = useState(false);
   useScrollToTop(listRef);
 
   function markSeen(publishedAt: string): void {
@@ -116,13 +118,14 @@ function LoadedFeed({notes, query, reloadFeed, isLatest, emptyState}: LoadedFeed
         estimatedCardHeight={ESTIMATED_CARD_HEIGHT}
         keepsScrollAnchor={isLatest}
         onFirstItemVisible={(note) => markSeen(note.publishedAt ?? '')}
+        onScroll={(offset) => setIsScrolled(offset > 0)}
         footer={query.isFetchingNextPage ? <LoadingState /> : undefined}
         emptyState={emptyState}
         onRefresh={refreshFeed}
         onEndReached={loadNextPage}
         contentStyle={tabContentStyle}
       />
-      {isLatest && newestPublishedAt > seenPublishedAt && (
+      {isLatest && isScrolled && newestPublishedAt > seenPublishedAt && (
         <Button
           variant="floating"
           icon={ArrowUp}

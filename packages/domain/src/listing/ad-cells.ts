@@ -16,6 +16,7 @@ export interface AdCell {
 }
 
 type Fragment = Pick<AdCell, 'text' | 'box'>;
+type Continuation = readonly [endPattern: RegExp, startPattern: RegExp];
 
 const MIN_CONFIDENCE = 0.5;
 const MAX_COST_SIZE_RATIO = 1.6;
@@ -28,19 +29,24 @@ const MAX_ROW_VALUE_GAP = 40;
 const GAP_TOLERANCE = 0.3;
 
 /** A cell that matches the first pattern continues in a cell to its right that matches the second. */
-const CONTINUATIONS: readonly (readonly [RegExp, RegExp])[] = [
+const ROW_CONTINUATIONS: readonly Continuation[] = [
   [/\d$/, /^(?:[萬億]元?|[元坪年樓層房廳衛]|個月|平方公尺|m2|f)(?![\u3400-\u9FFFa-z]|\/廳)|^\/|^[,.]\d/],
   [/\d ?[萬元f樓層]$/, /^(?:\/|元(?![\u3400-\u9FFF]))/],
   [/[\df樓層] ?\/$|\$$|\d億$/, /^(?:共 ?)?\d|^[月坪]$/],
   [/\d ?[房廳]$/, /^\d ?(?:[廳衛]|$)/],
   [/^[總售單租坪屋樓格地車權建]$/, /^[價金數齡層別高局址位狀坪](?![\u3400-\u9FFF])/],
 ];
+/** The same for the cell below: a line can wrap before a unit, between two floors and inside a district's name. */
+const LINE_WRAPS: readonly Continuation[] = [
+  [/\d$/, /^(?:萬元?|元|坪)(?![\u3400-\u9FFF])/],
+  [/\d ?[f樓] ?\/$/, /^\d{1,2} ?[f樓]/],
+  [/[\u3400-\u9FFF]$/, /^[^東西南北中]?區-/],
+];
 // Two labels can share a cell, followed by both values: 建坪/地坪 45.2坪/20.1坪.
 const FIRST_OF_TWO_LABELS_PATTERN = /^[\u3400-\u9FFF]{2,4}\/$/;
 const PAIRED_VALUES_PATTERN = /\/([\u3400-\u9FFF]{2,4})[ :]{0,3}(\d[\d,.]{0,9} ?[坪萬元年]?) ?\/ ?(?=\d)/g;
 // On listing sites these words are links, which can stand above the price.
 const LINK_PATTERN = /^(?:實價登錄|.{0,2}行情|估價)[ >]{0,2}$/;
-const UNIT_LINE_PATTERN = /^(?:萬元?|元|坪)(?: ?\/ ?[月坪])?$/;
 
 /** Turns recognized or pasted lines into cells in reading order. */
 export function buildAdCells(lines: readonly TextLine[]): AdCell[] {
@@ -120,16 +126,16 @@ function joinContinuations(fragments: Fragment[]): void {
 
 function findContinuation(fragments: Fragment[], index: number): Fragment | undefined {
   const text = fragments[index]?.text ?? '';
-  const continuations = CONTINUATIONS.filter(([endPattern]) => endPattern.test(text));
-  if (continuations.length === 0) {
-    return undefined;
-  }
   const right = findNeighbor(fragments, index, 'right', MAX_UNIT_GAP);
-  if (right !== undefined && continuations.some(([, startPattern]) => startPattern.test(right.text))) {
+  if (right !== undefined && isContinuation(text, right.text, ROW_CONTINUATIONS)) {
     return right;
   }
-  const below = /\d$/.test(text) ? findNeighbor(fragments, index, 'below', 1) : undefined;
-  return below !== undefined && UNIT_LINE_PATTERN.test(below.text) ? below : undefined;
+  const below = findNeighbor(fragments, index, 'below', 1);
+  return below !== undefined && isContinuation(text, below.text, LINE_WRAPS) ? below : undefined;
+}
+
+function isContinuation(text: string, nextText: string, continuations: readonly Continuation[]): boolean {
+  return continuations.some(([endPattern, startPattern]) => endPattern.test(text) && startPattern.test(nextText));
 }
 
 /** Moves each label to its value. Every label tries the most usual layout before any label tries the next one. */

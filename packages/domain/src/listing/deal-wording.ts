@@ -7,7 +7,7 @@ const SALE_WORD_PATTERN =
 const REQUEST_PATTERN = /(?<![要需請])求租|[徵尋](?:租|屋|套?房(?!客))|求購/;
 // A tag that starts a line, as in 【求租】大安區 and [徵/新北/板橋], or a sentence addressed to landlords.
 const CERTAIN_REQUEST_PATTERN = /^[[【#] ?(?:求租|徵\/)(?!.{0,20}出租)|歡迎(?:各位)?房東們?(?:私訊|聯[絡繫])/m;
-const BUDGET_PATTERN = /預算[^\d\n]{0,6}\d/;
+const SEARCH_INTENT_PATTERN = /預算[^\d\n]{0,6}\d|我們?想.{0,14}找/;
 const OFFER_PATTERN = /出租|招租|出售|售價|總價|中古屋|租屋[ /、|]{0,3}求租|\d ?[f樓] ?\/ ?\d/;
 
 /** Returns the deal type for which the ad uses more distinct words. */
@@ -28,5 +28,5 @@ export function isHomeRequest(adText: string, hasPrice: boolean): boolean {
   if (hasPrice) {
     return REQUEST_PATTERN.test(adText) && !OFFER_PATTERN.test(adText);
   }
-  return REQUEST_PATTERN.test(adText) || BUDGET_PATTERN.test(adText);
+  return REQUEST_PATTERN.test(adText) || SEARCH_INTENT_PATTERN.test(adText);
 }

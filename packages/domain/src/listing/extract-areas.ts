@@ -6,6 +6,7 @@ import type {AdCell} from './ad-cells.ts';
 import {findMentions, getParsedValue, isInRange, isStandalone, type Mention, selectBestValue} from './candidates.ts';
 import type {Label, LabelRole} from './labels.ts';
 import type {ListingFields} from './listing-fields.ts';
+import {STREET_ADDRESS_PATTERN} from './main-listing.ts';
 
 export interface Area {
   mention: Mention;
@@ -16,7 +17,7 @@ export interface Area {
 
 const AREA_PATTERN =
   /(?<![\d.li]|\d,)(\d{1,5}(?:[,.]\d{1,4}){0,2}|[一二兩三四五六七八九十][一二三四五六七八九十百]{0,4}(?=坪))( ?(?:坪|m2|平方公尺|平方米|平米|ping))?/g;
-const RANGE_START_PATTERN = /^ ?[~\-至到、] ?\d[\d.]{0,6} ?坪|^以[上下內]/;
+const RANGE_START_PATTERN = /^ ?[~\-至到、] ?\d[\d.]{0,6} ?坪|^(?:以[上下內]|起)/;
 const RANGE_END_PATTERN = /\d ?坪? ?[~\-至到] ?$|(?<![\d,])\d\d坪?、$|(?<![\d,])[2-9]\d\/[2-9]\d\/$/;
 // A development lists its floor plans, as in 2房(28坪)、3房(42坪).
 const FLOOR_PLANS_PATTERN = /房[ (]{0,2}[\d.~-]{1,9} ?坪[ )、,|/]{1,4}[\d二兩三四]房[ (]{0,2}[\d.~-]{1,9} ?坪/;
@@ -111,10 +112,11 @@ function scoreTotalArea({mention, label, value}: Area): number | null {
 
 function scoreContext(mention: Mention): number {
   const isPartial = /不含[車公][^\d]{0,5}$/.test(mention.textBefore) || /^ ?\(不含[車公]/.test(mention.textAfter);
+  const isInFactList = FACT_LIST_PATTERN.test(mention.cell.text) || STREET_ADDRESS_PATTERN.test(mention.textBefore);
   const decimalScore = mention.text.includes('.') ? SCORES.decimal : 0;
   return (
     (isStandalone(mention) ? SCORES.standalone : 0) +
-    (FACT_LIST_PATTERN.test(mention.cell.text) ? SCORES.factList : decimalScore) +
+    (isInFactList ? SCORES.factList : decimalScore) +
     (isPartial ? SCORES.partial : 0)
   );
 }

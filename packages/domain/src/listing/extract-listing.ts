@@ -16,7 +16,7 @@ import {
 } from './extract-price.ts';
 import {keepFirstCard} from './first-card.ts';
 import {LISTING_FIELD_NAMES, type ListingFields, type TextLine} from './listing-fields.ts';
-import {removeAgencyAddresses, removeOtherHomeSections, removeSearchFilters} from './main-listing.ts';
+import {removeUnrelatedCells} from './main-listing.ts';
 import {isConsistentWithUnitPrice, isLeadingDigitLost} from './unit-price-checks.ts';
 
 export {MAX_AD_TEXT_LENGTH, type RoadNames};
@@ -42,7 +42,7 @@ const MAX_CROSS_CHECK_COUNT = 8;
  * `district` can be set without `city` when several cities have a district of that name.
  */
 export function extractListing(lines: readonly TextLine[], {roadNames}: ExtractionOptions = {}): ListingFields {
-  const adCells = removeAgencyAddresses(removeOtherHomeSections(removeSearchFilters(buildAdCells(lines))));
+  const adCells = removeUnrelatedCells(buildAdCells(lines));
   const adText = joinCellTexts(adCells);
   const wordingDealType = inferDealType(adText);
   const adPrices = collectNumbers(adCells, wordingDealType).prices;

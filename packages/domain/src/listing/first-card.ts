@@ -4,9 +4,8 @@ import {isStandalone} from './candidates.ts';
 import {isSameColumn, isSameRow} from './cell-geometry.ts';
 import {isPriceChange, type PriceCandidate} from './extract-price.ts';
 import type {TextBox} from './listing-fields.ts';
-import {AREA_PATTERN, PRICE_PATTERN} from './main-listing.ts';
+import {AREA_PATTERN, PRICE_PATTERN, STREET_ADDRESS_PATTERN} from './main-listing.ts';
 
-const STREET_ADDRESS_PATTERN = /[區市鎮鄉].{1,6}[路街]/;
 const HOME_FACT_PATTERN = new RegExp(
   `${PRICE_PATTERN.source}|${AREA_PATTERN.source}|${STREET_ADDRESS_PATTERN.source}|\\df`,
 );

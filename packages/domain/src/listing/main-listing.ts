@@ -1,12 +1,13 @@
 import type {AdCell} from './ad-cells.ts';
 import {PHONE_NUMBER_MARK} from './ad-text.ts';
-import {findNeighbor} from './cell-geometry.ts';
+import {findNeighbor, isSameRow} from './cell-geometry.ts';
 
 const OTHER_HOMES_HEADING_PATTERN =
   /^[^\d]{0,6}(?:為[你您]推薦|推薦(?:物件|房屋|好[屋房]|房源|建案)|(?:熱門|相關|精選|好屋|社區|其他|更多|附近)推薦|[相類]似(?:物件|房|好)|猜[你您]喜歡|可能[也還會]?(?:喜歡|[感有]興趣)|[也還]看[了過]|看了又看|(?:其他|熱門|附近|周邊)(?:物件|房源|好[屋房])|實價登錄|成交(?:行情|紀錄|記錄)|(?:近期|最新)成交|(?:周邊|社區)行情)[^\d]{0,8}$/;
 const DETAILS_HEADING_PATTERN = /^.{0,2}(?:(?:基本|房屋|物件|謄本|建物)(?:資[料訊]|介紹|詳情)|坪數說明|屋況)/;
 export const PRICE_PATTERN = /\d ?[萬億元]|\d,\d{3}|\/月/;
 export const AREA_PATTERN = /\d ?坪|坪數?:? ?\d/;
+export const STREET_ADDRESS_PATTERN = /[區市鎮鄉].{1,6}[路街]/;
 const SECTION_LOOKAHEAD_CELL_COUNT = 16;
 
 const SEARCH_FILTER_PATTERN =
@@ -17,13 +18,25 @@ const AGENCY_ADDRESS_PATTERN = new RegExp(`(?:${AGENCY_PATTERN.source})[ :|(),�
 const ADDRESS_PATTERN = /^[\d ]{0,6}[\u3400-\u9FFF]{1,8}[市縣區鄉鎮路街][^ ,|]{0,30}/;
 const HOUSE_NUMBER_PATTERN = /[路街道段巷弄] ?[\d之-]{1,7} ?號/;
 
+/** Removes the parts of a page that have prices, areas or addresses but do not describe a listed home. */
+export function removeUnrelatedCells(cells: readonly AdCell[]): AdCell[] {
+  const contentCells = removeReactionCounts(removeSearchFilters(cells));
+  return removeAgencyAddresses(removeOtherHomeSections(contentCells));
+}
+
 /** Removes the rows of search options above a list, such as 位置 不限 中正區 大同區. */
-export function removeSearchFilters(cells: readonly AdCell[]): AdCell[] {
+function removeSearchFilters(cells: readonly AdCell[]): AdCell[] {
   return cells.filter(({text}) => !SEARCH_FILTER_PATTERN.test(text));
 }
 
+/** Removes the like count of a post, such as 1.2萬, which shares a row with its comment count. */
+function removeReactionCounts(cells: readonly AdCell[]): AdCell[] {
+  const countsBox = cells.find(({text}) => /[\d萬] ?(?:則留言|次分享)/.test(text))?.box;
+  return cells.filter(({text, box}) => countsBox === undefined || !isSameRow(box, countsBox) || /[元坪區]/.test(text));
+}
+
 /** Removes recommended listings and past transactions, which follow the main listing under their own headings. */
-export function removeOtherHomeSections(cells: readonly AdCell[]): AdCell[] {
+function removeOtherHomeSections(cells: readonly AdCell[]): AdCell[] {
   let hasPrice = false;
   let hasArea = false;
   let heading: AdCell | undefined;
@@ -42,7 +55,7 @@ export function removeOtherHomeSections(cells: readonly AdCell[]): AdCell[] {
 }
 
 /** Removes the addresses of agencies, so that neither their street nor their floor is taken for the home's. */
-export function removeAgencyAddresses(cells: readonly AdCell[]): AdCell[] {
+function removeAgencyAddresses(cells: readonly AdCell[]): AdCell[] {
   return cells.flatMap((cell, index) => {
     const agencyMatch = AGENCY_ADDRESS_PATTERN.exec(cell.text);
     const agencyLabel = cell.labels.find(({role}) => role === 'agencyAddress');

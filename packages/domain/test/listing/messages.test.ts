@@ -12,6 +12,7 @@ test.each([
   '"price": "23,000",\n"area": "18",\n"floor": "5/12"',
   '18坪 | 5/12 | 公寓\n23,000元/\n月',
   '[23000] 套房 18坪 5F/12F',
+  '23,000\n元/月，18\n坪，5F/\n12F',
 ])('reads the rent, area and floors of %j', (text) => {
   expect(extractListingFromText(text)).toMatchObject({price: 23_000, areaPing: 18, floor: 5, totalFloors: 12});
 });
@@ -34,8 +35,19 @@ test.each(['【大安】30坪 三房', '建物面積 19.5坪(不含公設)', '�
   },
 );
 
-test.each(['28、35、42坪', '26/32/38坪', '2房(28坪)、3房(42坪)'])('reads no area from the floor plans %s', (text) => {
-  expect(extractListingFromText(text).areaPing).toBeNull();
+test.each(['26坪起', '28、35、42坪', '26/32/38坪', '2房(28坪)、3房(42坪)'])(
+  'reads no area from the floor plans %s',
+  (text) => {
+    expect(extractListingFromText(text).areaPing).toBeNull();
+  },
+);
+
+test('does not take the like count of a post for a rent', () => {
+  expect(extractListingFromText('即將公開\n1.2萬\t356則留言').price).toBeNull();
+});
+
+test('takes the first of two listed areas even if only the second has decimals', () => {
+  expect(extractListingFromText('北區育德路 / 8坪\n北區錦新街 / 10.5坪').areaPing).toBe(8);
 });
 
 test('does not take 公設建坪 for the total area', () => {
@@ -59,6 +71,7 @@ test.each([
   '板橋區 | 整層住家 | 文化路一段',
   '文化路一段, 板橋區, 新北市',
   '新北市板橋區(文化路一段)',
+  '7坪 | 板橋\n區-文化路一段 | 屋主',
   '行政區：板橋區\n街道：文化路一段',
   '#板橋區\n一房一廳\n文化路一段 | 14坪',
   '位在新北市板橋區文\n化路一段，近捷運',
@@ -74,12 +87,13 @@ test.each([
   expect(extractListingFromText(`板橋區\n14坪\n${text}`).address).toBe('新北市板橋區');
 });
 
-test.each(['台北租屋、出租平台\n【求租】大安區套房\n租金：15000', '想找中山區2房\n租金：30000左右\n歡迎房東私訊'])(
-  'finds no listing in the request %j',
-  (text) => {
-    expect(isListingFound(extractListingFromText(text))).toBe(false);
-  },
-);
+test.each([
+  '台北租屋、出租平台\n【求租】大安區套房\n租金：15000',
+  '我想在新莊區找兩房，20坪左右',
+  '想找中山區2房\n租金：30000左右\n歡迎房東私訊',
+])('finds no listing in the request %j', (text) => {
+  expect(isListingFound(extractListingFromText(text))).toBe(false);
+});
 
 test.each(['首頁 中古屋 租屋 店面 求租', '台北租屋 求租 找室友'])('reads an offer below %s', (heading) => {
   expect(extractListingFromText(`${heading}\n大安區套房\n租金：15000`).price).toBe(15_000);

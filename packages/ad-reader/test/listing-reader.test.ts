@@ -128,6 +128,12 @@ describe('text', () => {
     expect(await readRenderedAd(['', price, '35.2坪 3房2廳'])).toMatchObject({dealType: 'buy', price: 33_990_000});
   });
 
+  test('reads a small 萬元 with a remark after it', async () => {
+    const price = '<tspan font-size="60" font-weight="bold">2,380</tspan><tspan font-size="16">萬元(含車位價)</tspan>';
+
+    expect(await readRenderedAd(['', price, '35.2坪'], {fontSize: 24})).toMatchObject({price: 23_800_000});
+  });
+
   test('prefers the current price to a struck-through one', async () => {
     const prices = '<tspan text-decoration="line-through" font-size="28" fill="#888">3,180萬</tspan> 2,980萬';
 

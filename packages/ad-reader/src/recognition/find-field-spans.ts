@@ -11,15 +11,15 @@ export interface Span {
 const NUMBER_PATTERN = /(?<![a-z][./]|\d)(?!\d{1,3} ?[房廳衛巷分小人個公])\d[\d,.]*/g;
 const TOPONYM_PATTERN = /.{1,3}[區鄉鎮市路街道段]/g;
 const MIN_CERTAIN_PROBABILITY = 0.85;
-/** Relative to the line's height. Glyph positions are too coarse to cut between glyphs that are closer together. */
-const MIN_CUT_PITCH = 0.6;
 
 /** Returns the disjoint spans of a line that hold a number or an uncertain district or road, in reading order. */
-export function findFieldSpans(characters: RecognizedCharacter[], {width, height}: TextRegion): Span[] {
+export function findFieldSpans(characters: RecognizedCharacter[], {width}: TextRegion): Span[] {
   const uncertainToponyms = findMatches(characters, TOPONYM_PATTERN).filter((toponym) =>
     toponym.some(({probability}) => probability < MIN_CERTAIN_PROBABILITY),
   );
   const fieldCharacters = new Set([...findMatches(characters, NUMBER_PATTERN), ...uncertainToponyms].flat());
+  // Glyph positions are too coarse to cut beside a narrow glyph.
+  const allowsCut = (glyph: RecognizedCharacter): boolean => !fieldCharacters.has(glyph) && !/[!-~]/.test(glyph.text);
   const glyphs = characters.filter(({text}) => text !== ' ');
   const spans: Span[] = [];
   let startX = -width / 2;
@@ -27,12 +27,7 @@ export function findFieldSpans(characters: RecognizedCharacter[], {width, height
   for (const [index, glyph] of glyphs.entries()) {
     const next = glyphs[index + 1];
     hasField ||= fieldCharacters.has(glyph);
-    const isInseparable =
-      next &&
-      (fieldCharacters.has(glyph) ||
-        fieldCharacters.has(next) ||
-        next.offsetX - glyph.offsetX < MIN_CUT_PITCH * height);
-    if (isInseparable) {
+    if (next && !(allowsCut(glyph) && allowsCut(next))) {
       continue;
     }
     const endX = next ? (glyph.offsetX + next.offsetX) / 2 : width / 2;

@@ -2,6 +2,7 @@
 // drops it or reads a comma, which turns a sale at 3,399萬 into a rent of 3,399.
 import dropWhile from 'lodash/dropWhile.js';
 import maxBy from 'lodash/maxBy.js';
+import sumBy from 'lodash/sumBy.js';
 import {joinCharacters, type RecognizedCharacter} from '../recognition/decode-frames.ts';
 import type {RecognizedLine, RecognizeRegion} from '../recognition/text-recognizer.ts';
 import {containsCenter, moveRegion, type TextRegion} from '../text-region.ts';
@@ -40,13 +41,10 @@ function findUnit(characters: RecognizedCharacter[]): RecognizedCharacter[] {
   return match ? characters.slice(match.index, match.index + match[0].length) : [];
 }
 
-function getUnitProbability(unit: RecognizedCharacter[]): number {
-  return unit[0]?.probability ?? 0;
-}
-
 /** Tells whether the text after a number was large enough to be read at the number's own scale. */
 function isLegibleSuffix(suffix: RecognizedCharacter[]): boolean {
-  const startsWithWord = /^ ?[\p{Script=Han}/FK]/u.test(joinCharacters(suffix));
+  // A lone 元 can be the rest of 萬元.
+  const startsWithWord = /^ ?(?!元(?! ?\/))[\p{Script=Han}/FK]/u.test(joinCharacters(suffix));
   return startsWithWord && suffix.slice(0, 4).every(({probability}) => probability > CERTAIN_PROBABILITY);
 }
 
@@ -78,12 +76,13 @@ export async function readSmallUnit(
   for (const unitRegion of unitRegions) {
     units.push(findUnit(await recognizeRegion(unitRegion)));
   }
-  const unit = maxBy(units, getUnitProbability)!;
+  // The sum prefers 萬元 to a band in which only its 元 was legible.
+  const unit = maxBy(units, (candidate) => sumBy(candidate, 'probability'))!;
   const suffixText = joinCharacters(suffix).trim();
   const minProbability = /\p{Script=Han}/u.test(suffixText)
     ? MIN_REPLACING_UNIT_PROBABILITY
     : MIN_ADDED_UNIT_PROBABILITY;
-  if (getUnitProbability(unit) < minProbability || suffixText.startsWith(joinCharacters(unit))) {
+  if ((unit[0]?.probability ?? 0) < minProbability || suffixText.startsWith(joinCharacters(unit))) {
     return line;
   }
   const remark = dropWhile(suffix, ({text}) => text !== '(');

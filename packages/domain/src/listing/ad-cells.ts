@@ -112,7 +112,8 @@ function attachRoomHeaders(fragments: Fragment[]): void {
 
 /** Moves each unit to its number. A fragment whose text was moved is left empty. */
 function joinContinuations(fragments: Fragment[]): void {
-  fragments.forEach((fragment, index) => {
+  // In reverse order, a line already holds its own continuation when it joins the line above.
+  for (const [index, fragment] of [...fragments.entries()].reverse()) {
     for (let next = findContinuation(fragments, index); next !== undefined; next = findContinuation(fragments, index)) {
       fragment.text += next.text;
       fragment.box = {
@@ -121,7 +122,7 @@ function joinContinuations(fragments: Fragment[]): void {
       };
       next.text = '';
     }
-  });
+  }
 }
 
 function findContinuation(fragments: Fragment[], index: number): Fragment | undefined {

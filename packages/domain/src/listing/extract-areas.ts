@@ -18,7 +18,7 @@ export interface Area {
 const AREA_PATTERN =
   /(?<![\d.li]|\d,)(\d{1,5}(?:[,.]\d{1,4}){0,2}|[一二兩三四五六七八九十][一二三四五六七八九十百]{0,4}(?=坪))( ?(?:坪|m2|平方公尺|平方米|平米|ping))?/g;
 const RANGE_START_PATTERN = /^ ?[~\-至到、] ?\d[\d.]{0,6} ?坪|^(?:以[上下內]|起)/;
-const RANGE_END_PATTERN = /\d ?坪? ?[~\-至到] ?$|(?<![\d,])\d\d坪?、$|(?<![\d,])[2-9]\d\/[2-9]\d\/$/;
+const RANGE_END_PATTERN = /\d ?坪? ?[~\-至到] ?$|(?<![\d,])\d\d坪?、$|(?<![\d,])(?:[2-9]\d ?[/|] ?){2}$/;
 // A development lists its floor plans, as in 2房(28坪)、3房(42坪).
 const FLOOR_PLANS_PATTERN = /房[ (]{0,2}[\d.~-]{1,9} ?坪[ )、,|/]{1,4}[\d二兩三四]房[ (]{0,2}[\d.~-]{1,9} ?坪/;
 // A cell of only these characters lists facts, as in 整層住家|3房2廳|28坪|4f/5f, and is not a title.

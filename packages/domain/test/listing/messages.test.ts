@@ -35,7 +35,7 @@ test.each(['【大安】30坪 三房', '建物面積 19.5坪(不含公設)', '�
   },
 );
 
-test.each(['26坪起', '28、35、42坪', '26/32/38坪', '2房(28坪)、3房(42坪)'])(
+test.each(['26坪起', '28、35、42坪', '26/32/38坪', '38｜45｜52坪', '2房(28坪)、3房(42坪)'])(
   'reads no area from the floor plans %s',
   (text) => {
     expect(extractListingFromText(text).areaPing).toBeNull();

@@ -22,3 +22,15 @@ test('removes only the number that has a doubtful digit', () => {
 
   expect(joinCharacters(removeUncertainNumbers(characters))).toBe('萬 35.2坪');
 });
+
+test.for([
+  {gapWidth: 15, expected: 'A2 12F'},
+  {gapWidth: 0, expected: 'A212F'},
+])('reads $expected when the gap after the name is $gapWidth pixels', ({gapWidth, expected}) => {
+  const characters = createCharacters('A212F').map((character, index) => ({
+    ...character,
+    offsetX: character.offsetX + (index >= 2 ? gapWidth : 0),
+  }));
+
+  expect(joinCharacters(correctDigits(characters, {height: 48}))).toBe(expected);
+});

@@ -1,7 +1,7 @@
 import difference from 'lodash/difference.js';
 import inRange from 'lodash/inRange.js';
 import type {TextRegion} from '../text-region.ts';
-import {findMatches, type RecognizedCharacter} from './decode-frames.ts';
+import {createSpace, findMatches, type RecognizedCharacter} from './decode-frames.ts';
 
 const FULL_WIDTH_PITCH_RANGE = {min: 0.69, max: 1.15};
 /** A letter that resembles a digit, inside a number or before its unit. */
@@ -25,6 +25,18 @@ function joinFullWidthDigits(characters: RecognizedCharacter[], region: TextRegi
   return characters.filter((character) => character.text !== ' ' || !fullWidthCharacters.includes(character));
 }
 
+/** The recognizer misses the space between a name that ends in a digit and a floor, as in A2 12F. */
+function separateNameFromFloor(characters: RecognizedCharacter[], region: TextRegion): RecognizedCharacter[] {
+  const floorStarts = findMatches(characters, /(?<=[A-Za-z])\d{2,}(?=[F樓])/g).map((digits) =>
+    digits
+      .slice(1)
+      .find((digit, index) => calculatePitch([digits[index]!, digit], region) >= FULL_WIDTH_PITCH_RANGE.min),
+  );
+  return characters.flatMap((character) =>
+    floorStarts.includes(character) ? [createSpace(character.offsetX), character] : [character],
+  );
+}
+
 function replaceDigitLookalikes(characters: RecognizedCharacter[]): RecognizedCharacter[] {
   const lookalikes = findMatches(characters, DIGIT_LOOKALIKE_PATTERN).flat();
   return characters.map((character) => {
@@ -38,7 +50,7 @@ function replaceDigitLookalikes(characters: RecognizedCharacter[]): RecognizedCh
 }
 
 export function correctDigits(characters: RecognizedCharacter[], region: TextRegion): RecognizedCharacter[] {
-  return joinFullWidthDigits(replaceDigitLookalikes(characters), region);
+  return separateNameFromFloor(joinFullWidthDigits(replaceDigitLookalikes(characters), region), region);
 }
 
 /** Removes each number that has a doubtful digit, because a wrong value is worse than an empty field. */

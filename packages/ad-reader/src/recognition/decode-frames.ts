@@ -18,6 +18,10 @@ const MIN_SPACE_PROBABILITY = 0.5;
 const SPACE: Candidate = {text: ' ', probability: 1};
 const CHINESE_CHARACTER = /\p{Script=Han}/u;
 
+export function createSpace(offsetX: number): RecognizedCharacter {
+  return {...SPACE, candidates: [SPACE], offsetX};
+}
+
 /** Returns the readings of a frame, given that it holds a glyph, which has the probability `glyphProbability`. */
 function listCandidates(frame: Float32Array, classTexts: string[], glyphProbability: number): Candidate[] {
   const candidates: Candidate[] = [];
@@ -64,7 +68,7 @@ export function decodeFrames(
     const offsetX = ((frameIndex + 0.5) / frameCount - 0.5) * regionWidth;
     if (!previous || !isSameGlyph(previous, best)) {
       if (spaceProbability > MIN_SPACE_PROBABILITY && characters.length > 0) {
-        characters.push({...SPACE, candidates: [SPACE], offsetX: (characters.at(-1)!.offsetX + offsetX) / 2});
+        characters.push(createSpace((characters.at(-1)!.offsetX + offsetX) / 2));
       }
       characters.push({...best, candidates, offsetX});
     } else if (best.probability > previous.probability) {

@@ -38,7 +38,9 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d\.\d{1,2})(?=[1-9]房)|(?<=\d\.\d\d)(?=[1-9]\d?(?:~\d{1,2})?[F樓]?\/\d)/g, ' '],
   // 廳 has so many strokes that small text loses it.
   [/(?<=\d房\d)(?!室)[\u3400-\u9FFF]?(?=\d衛)/g, '廳'],
+  // 頂層加蓋 with one misread character.
   [/頂(?:[^樓層]加蓋|[樓層]加[^蓋](?=\/))/g, '頂層加蓋'],
+  // A basement written as 樓層 -1.
   [/(?<=樓[層別][ :]{1,2})-(?=[1-5])/g, 'B'],
   // 建坪 also serves as a unit.
   [/(?<=\d) ?建坪(?![ :數約]{0,3}\d)/g, '坪(建坪)'],

@@ -24,14 +24,17 @@ const ARABIC_NUMERAL =
   `${DIGITS}(?: ?億(?: ?${DIGITS} ?萬)?| ?${WAN}(?:(?<=(?<![\\d,.])\\d{1,2}萬)(?:\\d千|\\d{4}|\\d)(?![\\d,.房坪樓年f]))?|` +
   '[千kw](?![a-z]))?';
 const CHINESE_NUMERAL = '[一二兩三四五六七八九十]{1,3}[萬千][零一二兩三四五六七八九十百千萬]{0,7}(?![房廳])';
+// nt$21,500元/月. The groups are the currency prefix, the numeral, the currency suffix and the monthly suffix.
 const AMOUNT_PATTERN = new RegExp(
   `((?:ntd?|twd)[ .]?\\$? ?|\\$ ?)?(?<!\\d[,.]?)(${ARABIC_NUMERAL}|${CHINESE_NUMERAL})( ?[元塊])?` +
     '( ?(?:/|(?<=元)[1l|]?) ?(?:月(?![租付繳])|mo)| ?每月(?! ?[:\\d\\u3400-\\u9FFF]))?',
   'g',
 );
 
+// What follows a number that is not money, as in 1,500公尺.
 const OTHER_UNIT_PATTERN =
   /^ ?(?:[%年號巷弄戶層筆件次人米吋]|坪(?!數)|樓(?![層別高])|m2|公[尺里分]|平方|分鐘|以[下內上]|\/ ?(?:度|年|季|天|日|晚|人|半年|學期))/;
+// What follows money that is not a price, as in 750萬以下, 5元/度 and 200萬裝潢.
 const OTHER_PURPOSE_PATTERN =
   /^ ?(?:以[下內上]|\/ ?(?:度|年|季|天|日|晚|半年|學期))|^(?:精?裝[潢修]|人|次|瀏覽|禮|液晶| ?電視)/;
 const PER_PING_PATTERN = /^ ?\/ ?(?:坪(?!數)|m2|p)|^ ?每坪(?![ :約單價]{0,4}\d)|^[1l|一]?坪(?!數)/;

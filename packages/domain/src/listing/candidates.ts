@@ -39,6 +39,17 @@ export function selectBestValue<Value>(candidates: readonly Candidate<Value>[]):
   return maxBy(candidates, 'score')?.value ?? null;
 }
 
+/** Returns null when `values` is empty or its values disagree. */
+export function getOnlyValue<Value>(values: readonly Value[]): Value | null {
+  const [value = null, ...otherValues] = new Set(values);
+  return otherValues.length === 0 ? value : null;
+}
+
+/** Returns the standalone mentions, or all mentions if none stands alone. */
+export function selectProminentMentions(mentions: readonly Mention[]): readonly Mention[] {
+  return mentions.some(isStandalone) ? mentions.filter(isStandalone) : mentions;
+}
+
 /** Tells whether a mention is an item of its own, rather than a part of a title or sentence. */
 export function isStandalone({textBefore, textAfter}: Mention): boolean {
   return (

@@ -3,6 +3,7 @@ import {searchDistricts} from '../geography/district-search.ts';
 import {findRegionMentions, type RegionMention} from '../geography/region-mentions.ts';
 import {formatStreet, parseLeadingStreet, type Street} from '../geography/street.ts';
 import type {AdCell} from './ad-cells.ts';
+import {getOnlyValue} from './candidates.ts';
 import {findNeighbor} from './cell-geometry.ts';
 import type {Label} from './labels.ts';
 import type {ListingFields} from './listing-fields.ts';
@@ -57,12 +58,12 @@ export function extractAddress(
     candidates.find((other) => other.region.cities.length === 0)?.streetAddress ??
     findOnlyStreetItem(cells);
   const {district} = region;
-  const cityFilters = [
-    () => true,
-    (city: string) => candidates.some((other) => other.region.hasCityName && other.region.cities.includes(city)),
-    (city: string) => roadNames?.get(`${city}${district}`)?.has(streetAddress?.street.road ?? ''),
-  ];
-  const city = cityFilters.map((filter) => region.cities.filter(filter)).find(({length}) => length === 1)?.[0] ?? null;
+  const namedCities = candidates.flatMap((other) => (other.region.hasCityName ? other.region.cities : []));
+  const road = streetAddress?.street.road ?? '';
+  const city =
+    getOnlyValue(region.cities) ??
+    getOnlyValue(region.cities.filter((name) => namedCities.includes(name))) ??
+    getOnlyValue(region.cities.filter((name) => roadNames?.get(`${name}${district}`)?.has(road)));
   const streetText = formatStreetAddress(streetAddress);
   const address = district === null && streetText === '' ? null : `${city ?? ''}${district ?? ''}${streetText}`;
   return {address, city, district};
@@ -131,12 +132,12 @@ function parseAddressWithoutRegion(cellText: string, label: Label): AddressCandi
 
 /** Finds a street that is an item of its own, as in 大安區|整層住家|復興南路二段. Several such streets are a map's. */
 function findOnlyStreetItem(cells: readonly AdCell[]): StreetAddress | null {
-  const [streetAddress = null, ...otherStreetAddresses] = cells
+  const streetAddresses = cells
     .flatMap(({text}) => text.split(/[|,()]/))
     .filter((item) => STREET_ITEM_PATTERN.test(item) && findRegionMentions(item).length === 0)
     .map(parseStreetAddress)
     .filter(isWholeStreet);
-  return otherStreetAddresses.length === 0 ? streetAddress : null;
+  return getOnlyValue(streetAddresses);
 }
 
 /** The street can be in the next cell, and a labeled or full address can wrap in the middle of the road's name. */

@@ -15,8 +15,10 @@ export interface Area {
   label: Label | undefined;
 }
 
+// 35.2坪, 九坪, 66m2. The groups are the numeral and its optional unit.
 const AREA_PATTERN =
   /(?<![\d.li]|\d,)(\d{1,5}(?:[,.]\d{1,4}){0,2}|[一二兩三四五六七八九十][一二三四五六七八九十百]{0,4}(?=坪))( ?(?:坪|m2|平方公尺|平方米|平米|ping))?/g;
+// Ranges and lists describe several homes: 22~30坪, 26坪起, 28、35坪, 26/32/38坪.
 const RANGE_START_PATTERN = /^ ?[~\-至到、] ?\d[\d.]{0,6} ?坪|^(?:以[上下內]|起)/;
 const RANGE_END_PATTERN = /\d ?坪? ?[~\-至到] ?$|(?<![\d,])\d\d坪?、$|(?<![\d,])(?:[2-9]\d ?[/|] ?){2}$/;
 // A development lists its floor plans, as in 2房(28坪)、3房(42坪).

@@ -2,11 +2,21 @@ import type {BuildingType, DealType, RentalType} from '../notes/note-enums.ts';
 import {NOTE_RANGES} from '../notes/note-limits.ts';
 import {parseBuildingAge, parseQuantity} from '../text/parse-number.ts';
 import type {AdCell} from './ad-cells.ts';
-import {findMentions, getParsedValue, isInRange, isStandalone, type Mention, selectBestValue} from './candidates.ts';
+import {
+  findMentions,
+  getOnlyValue,
+  getParsedValue,
+  isInRange,
+  isStandalone,
+  type Mention,
+  selectBestValue,
+  selectProminentMentions,
+} from './candidates.ts';
 import type {ListingFields} from './listing-fields.ts';
 
 type RoomCounts = Pick<ListingFields, 'bedroomCount' | 'livingRoomCount' | 'bathroomCount'>;
 
+// 23.8年, 1年6個月, 未滿一年. The groups are the word for "less than" and the period.
 const AGE_PATTERN =
   /(未滿|不到)?(?<![\d.]|\d,)((?:\d{1,3}(?:\.\d{1,2})?|[一二兩三四五六七八九十]{1,3})(?![\d.])(?: ?年(?: ?\d{1,2} ?個月)?| ?個月)?)/g;
 const OTHER_PERIOD_PREFIX_PATTERN = /(?:民國|[押簽貸租滿近前繳]|\d ?年? ?[~-]|[\u3400-\u9FFF]:) ?約?$/;
@@ -121,7 +131,5 @@ function extractCategory<Category>(
   const mentions = findMentions(cells, new RegExp(Object.keys(categoriesByWord).join('|'), 'g')).filter(
     ({textBefore, textAfter}) => !/(?:非|科技|臺電|辦公|商業)$/.test(textBefore) && !textAfter.startsWith('站'),
   );
-  const prominentMentions = mentions.some(isStandalone) ? mentions.filter(isStandalone) : mentions;
-  const [category = null, ...otherCategories] = new Set(prominentMentions.map(({text}) => categoriesByWord[text]));
-  return otherCategories.length === 0 ? category : null;
+  return getOnlyValue(selectProminentMentions(mentions).map(({text}) => categoriesByWord[text] ?? null));
 }

@@ -4,11 +4,12 @@ import type {AdCell} from './ad-cells.ts';
 import {
   type Candidate,
   findMentions,
+  getOnlyValue,
   getParsedValue,
   isInRange,
-  isStandalone,
   type Mention,
   selectBestValue,
+  selectProminentMentions,
 } from './candidates.ts';
 import type {ListingFields} from './listing-fields.ts';
 
@@ -22,6 +23,7 @@ const LEVEL_RANGE = `(${LEVEL})${UNIT}?(?:之\\d{1,2})?(?: ?[~\\-+至] ?${LEVEL}
 const UNNUMBERED_LEVEL = '整棟|全棟?|頂[樓層]?加蓋?|頂樓|[高中低]樓層|--';
 const PAIR_SEPARATOR = ' ?/ ?| ?[/(,]? ?(?:總?共|總樓[層高]|總):? ?|(?<=f) ?\\((?=\\d{1,2}f\\))';
 const OTHER_UNIT = '[廳衛年人]|萬(?!華)|分(?!租)|房(?![型東屋])|坪(?!數)';
+// 6f/14f, 3~4/4樓, 六樓(共十四層), 整棟/4f. The groups are the first floor and the total.
 const FLOOR_PAIR_PATTERN = new RegExp(
   `${NUMBER_START}(?:${LEVEL_RANGE}|${UNNUMBERED_LEVEL})` +
     `(?:${PAIR_SEPARATOR})(${COUNT})(?![\\d.]| ?(?:${OTHER_UNIT})|,\\d{3})${UNIT}?`,
@@ -98,9 +100,7 @@ function selectSingleFloor(mentions: readonly Mention[]): number | null {
       !OTHER_FLOOR_PREFIX_PATTERN.test(textBefore) &&
       !OTHER_FLOOR_SUFFIX_PATTERN.test(textAfter),
   );
-  const prominentMentions = homeMentions.some(isStandalone) ? homeMentions.filter(isStandalone) : homeMentions;
-  const [floor = null, ...otherFloors] = new Set(prominentMentions.map(({groups}) => parseLevel(groups[0])));
-  return otherFloors.length === 0 ? floor : null;
+  return getOnlyValue(selectProminentMentions(homeMentions).map(({groups}) => parseLevel(groups[0])));
 }
 
 function parseLevel(text: string | undefined): number | null {

@@ -1,3 +1,5 @@
+// Lines become cells (ad-cells.ts), the cells of other homes are removed (main-listing.ts, first-card.ts), and each
+// extract-*.ts file ranks the mentions of its fields (candidates.ts) by their labels (labels.ts) and context.
 import type {DealType} from '../notes/note-enums.ts';
 import {type AdCell, buildAdCells, MAX_AD_TEXT_LENGTH} from './ad-cells.ts';
 import {type Amount, findAmounts} from './amounts.ts';

@@ -14,7 +14,7 @@ if (imagePaths.length === 0) {
 // libheif logs decoding failures with console.log, and stdout must hold only JSON.
 globalThis.console = new Console(process.stderr);
 
-const readListing = await loadListingReader({openDataDirectory: process.env.OPEN_DATA_DIRECTORY ?? 'open-data'});
+const readListing = await loadListingReader({openDataDirectory: process.env.OPEN_DATA_DIRECTORY || 'open-data'});
 
 async function readImageFile(imagePath: string): Promise<{extracted: ListingFields} | {error: string}> {
   try {

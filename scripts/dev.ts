@@ -1,7 +1,9 @@
 // Runs the API, Metro and the browser preview. When one of them exits, the others are stopped.
 import concurrently from 'concurrently';
+import pickBy from 'lodash/pickBy.js';
+import {DEFAULT_PORT} from '../apps/server/src/settings/defaults.ts';
 
-const {PORT = '3000', RCT_METRO_PORT = '8081', PREVIEW_PORT = '5173'} = process.env;
+const {PORT = DEFAULT_PORT, RCT_METRO_PORT = 8081, PREVIEW_PORT = 5173} = pickBy(process.env);
 const apiUrl = `http://127.0.0.1:${PORT}`;
 
 console.log(`Browser preview: http://127.0.0.1:${PREVIEW_PORT}`);

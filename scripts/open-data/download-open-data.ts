@@ -15,7 +15,7 @@ import {
 const QUARTER_COUNT = 4;
 const PROGRESS_INTERVAL_MS = 2000;
 
-export interface DownloadOptions {
+interface DownloadOptions {
   outputDirectory: string;
   urls: {overpass: string; roadNames: string; actualPrices: string};
   now: DateTime;

@@ -5,10 +5,10 @@ import {describe, expect, test} from 'vitest';
 import {buildPriceArchive, createSaleRow} from '../../apps/server/test/support/price-archive.ts';
 import {downloadOpenData} from './download-open-data.ts';
 import {readFacilityRecords} from './facility-bundle.ts';
-import {resolveOpenDataDirectory} from './open-data-directory.ts';
+import {resolveOpenDataDirectory} from '../../apps/server/src/settings/open-data-directory.ts';
 import {HTML_PAGE, OVERPASS_ELEMENTS, ROAD_NAMES_CSV, startPublisherServer} from './test/publisher-server.ts';
-import {runScript} from './test/run-script.ts';
-import {createTemporaryDirectory} from './test/temporary-directory.ts';
+import {runScript} from '../../apps/server/test/support/run-script.ts';
+import {createTemporaryDirectory} from '../../apps/server/test/support/temporary-directory.ts';
 
 const NOW = DateTime.fromISO('2027-01-08');
 const ARCHIVE = await buildPriceArchive({sales: [createSaleRow()]});

@@ -1,7 +1,7 @@
 // Usage: npm run data:download. Fills OPEN_DATA_DIRECTORY from the publishers; see docs/open-data.md.
 import {DateTime} from 'luxon';
 import {downloadOpenData} from './download-open-data.ts';
-import {resolveOpenDataDirectory} from './open-data-directory.ts';
+import {resolveOpenDataDirectory} from '../../apps/server/src/settings/open-data-directory.ts';
 
 const outputDirectory = resolveOpenDataDirectory(process.env);
 const urls = {

@@ -44,11 +44,11 @@ test('rejects Big5 and names the encoding to choose', () => {
 });
 
 test('escapes a name that a spreadsheet would evaluate as a formula', () => {
-  expect(formatFacilitiesCsv([{...RECORD, name: '=1+1'}])).toContain("\n'=1+1,");
+  expect(formatFacilitiesCsv([{...RECORD, name: '=1+1'}])).toContain(`\n"'=1+1",`);
 });
 
-test('reads an escaped formula back as the original name', () => {
-  const records = [{...RECORD, name: '=1+1'}];
+test.each(['=1+1', '＋超市', '7-11'])('reads the escaped name %s back unchanged', (name) => {
+  const records = [{...RECORD, name}];
 
   expect(parseText(formatFacilitiesCsv(records))).toEqual(records);
 });

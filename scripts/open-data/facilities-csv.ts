@@ -1,7 +1,7 @@
 import {isUtf8} from 'node:buffer';
+import {formatSpreadsheetCsv} from '@viewing-notes/domain/export/spreadsheet-csv';
 import {FACILITY_TYPES, type FacilityRecord} from '@viewing-notes/domain/facilities/facility';
 import {parse, type Info} from 'csv-parse/sync';
-import {stringify} from 'csv-stringify/sync';
 import snakeCase from 'lodash/snakeCase.js';
 
 const COLUMN_NAMES = ['name', 'type', 'latitude', 'longitude'];
@@ -15,8 +15,8 @@ interface Header {
 }
 
 export function formatFacilitiesCsv(records: FacilityRecord[]): string {
-  // Without the BOM, Excel opens the file in the system's legacy encoding.
-  return stringify(records, {header: true, columns: COLUMN_NAMES, bom: true, escape_formulas: true});
+  const rows = records.map(({name, type, latitude, longitude}) => [name, type, latitude, longitude]);
+  return formatSpreadsheetCsv([COLUMN_NAMES, ...rows]);
 }
 
 /** Reads facilities.csv as `formatFacilitiesCsv` or a spreadsheet wrote it. Throws on the first invalid row. */
@@ -64,8 +64,8 @@ function parseRecord(row: Record<string, string>, lineNumber: number): FacilityR
   if (type === undefined) {
     throw new Error(`line ${lineNumber}: type "${row.type ?? ''}" is not one of ${FACILITY_TYPES.join(', ')}`);
   }
-  // A leading apostrophe is the spreadsheet escape for text that would otherwise be a formula.
-  const name = row.name?.trim().replace(/^'(?=[=+\-@])/, '');
+  // A leading apostrophe is the spreadsheet escape for text that would otherwise be a formula, number or date.
+  const name = row.name?.trim().replace(/^'(?=[=+\-@＝＋－＠\d])/, '');
   if (!name) {
     throw new Error(`line ${lineNumber}: name is empty`);
   }

@@ -4,13 +4,13 @@ import {join} from 'node:path';
 import type {FacilityDataset, FacilityRecord} from '@viewing-notes/domain/facilities/facility';
 import {buildFacilityDataset} from '@viewing-notes/domain/facilities/facility-dataset';
 import {parseFacilitiesCsv} from './facilities-csv.ts';
-import {FACILITIES_FILE_NAME} from './open-data-directory.ts';
+import {FACILITIES_FILE_NAME} from '../../apps/server/src/settings/open-data-directory.ts';
 
 const TAIPEI_LATITUDE = 25;
 const KAOHSIUNG_LATITUDE = 22.7;
 
 /** The content of the generated JSON file that the app bundles. */
-export interface FacilityBundle {
+interface FacilityBundle {
   isNationwide: boolean;
   dataset: FacilityDataset;
 }

@@ -4,7 +4,11 @@ import type {DateTime} from 'luxon';
 import {readPriceArchive} from '../../apps/server/src/modules/prices/read-price-archive.ts';
 import {ROC_YEAR_OFFSET} from '../../apps/server/src/modules/prices/registry-row.ts';
 import {formatFacilitiesCsv} from './facilities-csv.ts';
-import {FACILITIES_FILE_NAME, PRICE_ARCHIVE_DIRECTORY_NAME, ROAD_NAMES_FILE_NAME} from './open-data-directory.ts';
+import {
+  FACILITIES_FILE_NAME,
+  PRICE_ARCHIVE_DIRECTORY_NAME,
+  ROAD_NAMES_FILE_NAME,
+} from '../../apps/server/src/settings/open-data-directory.ts';
 import {buildOverpassRequest, parseOverpassResponse} from './overpass.ts';
 
 const ROAD_NAMES_HEADER = 'city,site_id,road';

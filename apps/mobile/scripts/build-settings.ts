@@ -1,13 +1,12 @@
 import * as z from 'zod';
-
-const DEFAULT_API_PORT = 3000;
+import {DEFAULT_PORT} from '../../server/src/settings/defaults.ts';
 
 type Environment = Record<string, string | undefined>;
 
 export class BuildError extends Error {}
 
 /** The values that are built into a release app. None of them is secret. */
-export interface ReleaseSettings {
+interface ReleaseSettings {
   apiBaseUrl: string;
   appleServicesId?: string;
   googleWebClientId?: string;
@@ -35,7 +34,7 @@ const releaseUrlShape = {API_BASE_URL: createBaseUrlSchema(/^https$/, 'must be a
 
 const devSchema = z.object({
   API_BASE_URL: createBaseUrlSchema(/^https?$/, 'must be an http or https URL').optional(),
-  PORT: z.coerce.number('must be a port number').int().default(DEFAULT_API_PORT),
+  PORT: z.coerce.number('must be a port number').int().default(DEFAULT_PORT),
 });
 
 /** Treats a blank variable as unset, and names every invalid variable in one error. */

@@ -1,7 +1,7 @@
 import {BuildError} from './build-settings.ts';
 
 const MAX_CODE_BYTE_LENGTH = 6_000_000;
-const MAX_FACILITY_BYTE_LENGTH = 2_500_000;
+export const MAX_FACILITY_BYTE_LENGTH = 2_500_000;
 const DEVELOPMENT_PATH_PATTERN = /(^|\/)(dev|test)\/|\.test\.\w+$|(^|\/)generated\/dev-/;
 
 export interface BundleSizes {

@@ -1,7 +1,6 @@
 // Bundles index.js and compiles it with Hermes for both platforms, with the options that Xcode and Gradle use.
 import {mkdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {fileURLToPath} from 'node:url';
 import {BuildError} from './build-settings.ts';
 import {
   APP_DIRECTORY,
@@ -12,17 +11,10 @@ import {
   runCommand,
 } from './build-steps.ts';
 import {assertNoDevelopmentCode, assertSizeLimits, type BundleSizes} from './bundle-checks.ts';
+import {HERMES_COMPILER_PATH} from './hermes-compiler.ts';
 
 const OUTPUT_DIRECTORY = path.join(APP_DIRECTORY, 'build');
 const INTERMEDIATE_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'intermediates');
-const COMPILER_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
-const COMPILER_PATH = fileURLToPath(
-  import.meta.resolve(`hermes-compiler/hermesc/${COMPILER_BY_HOST[process.platform]}`),
-);
 
 /** Returns the path of the JavaScript bundle. */
 function bundleJavaScript(platform: string): string {
@@ -42,7 +34,15 @@ function bundleJavaScript(platform: string): string {
 
 /** Returns the byte length of the bytecode. */
 function compileBytecode(bundlePath: string, bytecodePath: string): number {
-  runCommand(COMPILER_PATH, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath]);
+  runCommand(HERMES_COMPILER_PATH, [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-output-source-map',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
   return statSync(bytecodePath).size;
 }
 

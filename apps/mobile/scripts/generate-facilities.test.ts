@@ -2,8 +2,8 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {findNearbyFacilities} from '@viewing-notes/domain/facilities/find-nearby';
 import {expect, test} from 'vitest';
-import {runScript} from '../../../scripts/open-data/test/run-script.ts';
-import {createTemporaryDirectory} from '../../../scripts/open-data/test/temporary-directory.ts';
+import {runScript} from '../../server/test/support/run-script.ts';
+import {createTemporaryDirectory} from '../../server/test/support/temporary-directory.ts';
 
 const DAAN = {latitude: 25.033, longitude: 121.5436};
 const NATIONWIDE_CSV = 'name,type,latitude,longitude\n臺北公園,park,25.034,121.544\n高雄公園,park,22.62,120.3\n';

@@ -9,7 +9,7 @@ import {
   hasFacilitiesFile,
   readFacilityRecords,
 } from '../../../scripts/open-data/facility-bundle.ts';
-import {resolveOpenDataDirectory} from '../../../scripts/open-data/open-data-directory.ts';
+import {resolveOpenDataDirectory} from '../../server/src/settings/open-data-directory.ts';
 import {replaceFile} from '../../../scripts/open-data/replace-file.ts';
 
 const SAMPLE_DIRECTORY = join(import.meta.dirname, '../dev/sample-open-data');

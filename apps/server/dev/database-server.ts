@@ -1,6 +1,6 @@
 import pg from 'pg';
 import {buildDatabaseConnectionConfig} from '../src/settings/database-connection.ts';
-import {DEFAULT_DATABASE_URL} from '../src/settings/default-database-url.ts';
+import {DEFAULT_DATABASE_URL} from '../src/settings/defaults.ts';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNKNOWN_DATABASE_SQLSTATE = '3D000';

@@ -1,15 +1,15 @@
 import cors from '@fastify/cors';
-import type {ImageReader} from '@viewing-notes/ad-reader/image-reader';
-import {createProcessImageReader} from '@viewing-notes/ad-reader/process-reader';
 import {DEFAULT_REMOTE_CONFIG} from '@viewing-notes/domain/api/config';
 import closeWithGrace from 'close-with-grace';
 import pickBy from 'lodash/pickBy.js';
 import * as z from 'zod';
 import {buildApp} from '../src/app.ts';
 import {buildDatabaseConnectionConfig} from '../src/settings/database-connection.ts';
+import {DEFAULT_PORT} from '../src/settings/defaults.ts';
+import {portSchema} from '../src/settings/setting-schemas.ts';
 import {createFileStorage} from '../src/storage/file-storage.ts';
 import {createDatabaseIfMissing, getDatabaseUrl, SetupError} from './database-server.ts';
-import {createFailingImageReader, createFixedImageReader} from './fake-image-readers.ts';
+import {createImageReader, IMAGE_READER_NAMES} from './image-readers.ts';
 import {createFakeProviders} from './fake-providers.ts';
 import {addSampleNotes} from './sample-data/add-sample-notes.ts';
 
@@ -24,11 +24,10 @@ const PREVIEW_CORS_OPTIONS = {
 };
 
 const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(DEFAULT_PORT),
   LISTEN_HOST: z.string().default('127.0.0.1'),
   STORAGE_DIRECTORY: z.string().default('storage'),
-  OPEN_DATA_DIRECTORY: z.string().default('open-data'),
-  IMAGE_READER: z.enum(['real', 'fake', 'failing']).default('real'),
+  IMAGE_READER: z.enum(IMAGE_READER_NAMES).default('real'),
   DISABLE_RATE_LIMITS: z.stringbool().default(false),
 });
 
@@ -42,20 +41,7 @@ function readSettings(): Settings {
   return result.data;
 }
 
-function createImageReader(settings: Settings): ImageReader {
-  switch (settings.IMAGE_READER) {
-    case 'real':
-      return createProcessImageReader({
-        openDataDirectory: settings.OPEN_DATA_DIRECTORY,
-      });
-    case 'fake':
-      return createFixedImageReader();
-    case 'failing':
-      return createFailingImageReader();
-  }
-}
-
-async function main(): Promise<void> {
+async function startServer(): Promise<void> {
   const settings = readSettings();
   const databaseUrl = getDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
@@ -64,7 +50,7 @@ async function main(): Promise<void> {
     ...createFakeProviders(console.log),
     databaseConnection: buildDatabaseConnectionConfig(databaseUrl),
     storage: createFileStorage(settings.STORAGE_DIRECTORY),
-    imageReader: createImageReader(settings),
+    imageReader: createImageReader(settings.IMAGE_READER),
     config: DEFAULT_REMOTE_CONFIG,
     isRateLimitEnabled: !settings.DISABLE_RATE_LIMITS,
     serverOptions: {logger: {level: 'warn'}},
@@ -84,7 +70,7 @@ async function main(): Promise<void> {
   console.log(`API: ${baseUrl}`);
 }
 
-await main().catch((error: unknown) => {
+await startServer().catch((error: unknown) => {
   console.error(error instanceof SetupError ? error.message : error);
   process.exit(1);
 });

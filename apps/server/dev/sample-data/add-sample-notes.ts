@@ -1,6 +1,7 @@
 // The homes, complexes and nicknames in sample-notes.json are fictional.
 import {hash} from 'node:crypto';
 import type {Session} from '@viewing-notes/domain/api/users';
+import {getTaiwanDate} from '@viewing-notes/domain/format/format-date';
 import type {InjectOptions} from 'fastify';
 import {sql} from 'kysely';
 import memoize from 'lodash/memoize.js';
@@ -47,7 +48,7 @@ async function publishNote(putAsUser: PutAsUser, noteId: string, sample: SampleN
   const noteUrl = `/v1/notes/${noteId}`;
   await putAsUser(sample.owner, noteUrl, {
     ...sample.content,
-    viewedOn: DateTime.now().setZone('UTC+8').minus({hours: sample.ageHours}).toISODate(),
+    viewedOn: getTaiwanDate(DateTime.now().minus({hours: sample.ageHours}).toJSDate()),
     photos: sample.rooms.map((roomType) => ({id: deriveId(noteId, roomType)})),
     mutationId: deriveId(noteId, 'content'),
     baseRevision: 0,

@@ -9,7 +9,7 @@ import type {Visibility} from '@viewing-notes/domain/notes/note-enums';
 import type {Generated, GeneratedAlways, JSONColumnType} from 'kysely';
 import type {PriceTransaction} from '../modules/prices/price-transaction.ts';
 
-export interface UsersTable {
+interface UsersTable {
   id: Generated<string>;
   authProvider: AuthProvider;
   /** Null once the account is deleted, so that the same identity can start a new account. */

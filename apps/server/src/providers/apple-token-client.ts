@@ -10,7 +10,7 @@ const CLIENT_SECRET_LIFETIME = '5 minutes';
 const tokenResponseSchema = z.object({refresh_token: z.string(), id_token: z.jwt()});
 const errorResponseSchema = z.object({error: z.string().regex(/^[a-z_]+$/)});
 
-export interface AppleTokenClientOptions {
+interface AppleTokenClientOptions {
   baseUrl: string;
   teamId: string;
   keyId: string;

@@ -5,7 +5,7 @@ import {redactError} from './redact-error.ts';
 /** During a database outage every request fails, and each report would otherwise open its own connection. */
 const MAX_PENDING_REPORT_COUNT = 20;
 
-export interface BugsnagOptions {
+interface BugsnagOptions {
   apiKey: string;
   /** Undefined selects the hosted service that `apiKey` belongs to. */
   notifyUrl: string | undefined;

@@ -14,7 +14,7 @@ const recipientRejectionSchema = z.object({
   response: z.string().regex(/^55\d[ -]5\.[12]\./),
 });
 
-export interface SmtpOptions {
+interface SmtpOptions {
   host: string;
   port: number;
   /** Whether the connection starts with TLS. Otherwise STARTTLS is required. */

@@ -9,6 +9,7 @@ import {createSmtpMailer} from '../providers/smtp-mailer.ts';
 import {createTokenCipher} from '../providers/token-cipher.ts';
 import {createFileStorage} from '../storage/file-storage.ts';
 import {buildDatabaseConnectionConfig} from './database-connection.ts';
+import {resolveOpenDataDirectory} from './open-data-directory.ts';
 import type {Settings} from './settings.ts';
 
 const SMTP_IMPLICIT_TLS_PORT = 465;
@@ -46,7 +47,7 @@ export function createProductionDependencies(settings: Settings, errorReporter: 
       sender: {name: settings.OPERATOR_NAME, address: settings.OPERATOR_EMAIL},
     }),
     errorReporter,
-    imageReader: createProcessImageReader({openDataDirectory: settings.OPEN_DATA_DIRECTORY}),
+    imageReader: createProcessImageReader({openDataDirectory: resolveOpenDataDirectory(settings)}),
     config: {import_enabled: settings.IMPORT_ENABLED, max_photos: settings.MAX_PHOTOS},
     operator: {name: settings.OPERATOR_NAME, email: settings.OPERATOR_EMAIL},
     isRateLimitEnabled: true,

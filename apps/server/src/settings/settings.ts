@@ -6,6 +6,7 @@ import mapValues from 'lodash/mapValues.js';
 import uniq from 'lodash/uniq.js';
 import * as z from 'zod';
 import {LOG_LEVELS} from '../providers/logger-options.ts';
+import {DEFAULT_PORT} from './defaults.ts';
 import {
   createIntegerSchema,
   createListSchema,
@@ -23,10 +24,10 @@ import {
 /** The production server's environment variables, as described in .env.example. A `_FILE` setting is loaded. */
 export const settingsSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
-  PORT: portSchema.default(3000),
+  PORT: portSchema.default(DEFAULT_PORT),
   LISTEN_HOST: z.string().default('0.0.0.0'),
   STORAGE_DIRECTORY: writableDirectorySchema,
-  OPEN_DATA_DIRECTORY: z.string().default('open-data'),
+  OPEN_DATA_DIRECTORY: z.string().optional(),
   API_BASE_URL: httpsUrlSchema,
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
   IMPORT_ENABLED: z.stringbool('must be true or false').default(DEFAULT_REMOTE_CONFIG.import_enabled),

@@ -1,11 +1,10 @@
-import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
-import {promisify} from 'node:util';
 import {renderAdImage} from '@viewing-notes/ad-reader/test/support/render-ad-image';
 import times from 'lodash/times.js';
 import {afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {ERASE_ACCOUNT_JOB} from '../../src/modules/account-deletion/account-deletion-jobs.ts';
 import {ProviderUnavailableError, RecipientRejectedError} from '../../src/providers/provider-types.ts';
+import {runScript} from '../support/run-script.ts';
 import {startTestServer} from '../support/test-server.ts';
 import {findTraces, populateAccount} from '../support/user-traces.ts';
 import {POLLING_OPTIONS, waitForBlockedQuery, waitUntil} from '../support/wait-until.ts';
@@ -287,19 +286,18 @@ describe('provider failures', () => {
 
 describe('npm run account:delete', () => {
   function runCommand(userId) {
-    const env = {...process.env, DATABASE_URL: server.databaseUrl};
-    return promisify(execFile)(process.execPath, ['apps/server/src/delete-account.ts', userId], {env});
+    return runScript(['apps/server/src/delete-account.ts', userId], {DATABASE_URL: server.databaseUrl});
   }
 
   test('deletes the account', async () => {
-    await runCommand(user.id);
+    expect(await runCommand(user.id)).toMatchObject({exitCode: 0});
 
     await expectNoTraces([user.id, subject]);
   });
 
   test('fails for an unknown user ID', async () => {
-    await expect(runCommand(randomUUID())).rejects.toMatchObject({
-      code: 1,
+    expect(await runCommand(randomUUID())).toMatchObject({
+      exitCode: 1,
       stderr: expect.stringContaining('names no account'),
     });
   });

@@ -56,9 +56,9 @@ test("no write deadlocks when users who saved each other's notes all write at on
   const results = [];
   await Promise.all(
     users.map(async (user, userIndex) => {
-      for (let step = 0; step < 6 * writes.length; step++) {
-        const otherIndex = (userIndex + 1 + (step % 3)) % users.length;
-        const performWrite = writes[(step + userIndex) % writes.length];
+      for (let stepIndex = 0; stepIndex < 6 * writes.length; stepIndex++) {
+        const otherIndex = (userIndex + 1 + (stepIndex % 3)) % users.length;
+        const performWrite = writes[(stepIndex + userIndex) % writes.length];
         results.push(
           await performWrite({
             user,

@@ -121,15 +121,22 @@ describe('suspension', () => {
     return runDocumentedSql('Suspend a user', {user_id: reader.id});
   }
 
-  test("hides the user's notes and comments until it is lifted", async () => {
+  test("hides the user's notes and comments", async () => {
     const readerNote = await reader.createPublicNote();
     await reader.postComment(note.id, '廣告');
 
     await suspendReader();
     expect(await owner.listFeed()).toMatchObject([{id: note.id, commentCount: 0}]);
     expect((await reader.getNote(readerNote.id)).hidden).toBe(true);
+  });
+
+  test("restores the user's notes and comments when it is lifted", async () => {
+    const readerNote = await reader.createPublicNote();
+    await reader.postComment(note.id, '廣告');
+    await suspendReader();
 
     await server.runSql('UPDATE users SET suspended_at = NULL');
+
     expect(await owner.listFeed()).toMatchObject([{id: readerNote.id}, {id: note.id, commentCount: 1}]);
   });
 
@@ -200,8 +207,11 @@ describe('blocked terms', () => {
     );
   });
 
-  test('do not apply to private details or memos', async () => {
+  test('do not apply to private details', async () => {
     expect((await publishNote(owner, {privateDetails: {privateRemarks: 'scam'}})).status).toBe(200);
+  });
+
+  test('do not apply to memos', async () => {
     expect((await reader.saveNote(note.id, {memo: 'scam'})).memo).toBe('scam');
   });
 
@@ -225,13 +235,18 @@ describe('a block', () => {
     expect(await owner.listComments(note.id)).toHaveLength(2);
   });
 
-  test('is listed once, newest first, for the blocker only', async () => {
+  test('is listed once, newest first', async () => {
     const thirdUser = await server.signIn();
     for (const {id} of [owner, thirdUser, owner]) {
       await reader.blockUser(id);
     }
 
     expect(await reader.listBlocks({limit: '1'})).toMatchObject([{id: thirdUser.id}, {id: owner.id}]);
+  });
+
+  test('is not listed for the blocked user', async () => {
+    await reader.blockUser(owner.id);
+
     expect(await owner.listBlocks()).toEqual([]);
   });
 

@@ -1,15 +1,15 @@
-import {execFile, spawn} from 'node:child_process';
+import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {createInterface} from 'node:readline';
-import {promisify} from 'node:util';
 import {afterAll, beforeAll, expect, test} from 'vitest';
 import {signInUser} from '../support/api-client.ts';
+import {runScript} from '../support/run-script.ts';
 import {createTestDatabase} from '../support/test-database.ts';
 
-const ENTRY_POINT = join(import.meta.dirname, '../../dev/main.ts');
+const ENTRY_POINT = 'apps/server/dev/main.ts';
 
 let testDatabase;
 let environment;
@@ -83,12 +83,10 @@ test.for([
 test('prints one line that names DATABASE_URL when PostgreSQL is unreachable', async () => {
   const missingSocketUrl = `postgres://user@localhost/notes?host=${environment.STORAGE_DIRECTORY}`;
 
-  const execution = promisify(execFile)(process.execPath, [ENTRY_POINT], {
-    env: {...environment, DATABASE_URL: missingSocketUrl},
-  });
+  const result = await runScript([ENTRY_POINT], {...environment, DATABASE_URL: missingSocketUrl});
 
-  await expect(execution).rejects.toMatchObject({
-    code: 1,
+  expect(result).toMatchObject({
+    exitCode: 1,
     stderr: expect.stringMatching(/^Cannot connect to PostgreSQL.*DATABASE_URL.*\n$/),
   });
 });

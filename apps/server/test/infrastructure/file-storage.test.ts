@@ -1,15 +1,11 @@
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import {beforeEach, expect, test} from 'vitest';
 import {createFileStorage} from '../../src/storage/file-storage.ts';
+import {createTemporaryDirectory} from '../support/temporary-directory.ts';
 
 let storage;
 
-beforeEach(async () => {
-  const storageDirectory = await mkdtemp(join(tmpdir(), 'viewing-notes-storage-'));
-  storage = createFileStorage(storageDirectory);
-  return () => rm(storageDirectory, {recursive: true});
+beforeEach(() => {
+  storage = createFileStorage(createTemporaryDirectory());
 });
 
 test('concurrent writes to one path leave one complete file', async () => {

@@ -1,16 +1,15 @@
 import {randomUUID} from 'node:crypto';
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync} from 'node:fs';
 import {MAX_IMAGE_BYTE_LENGTH} from '@viewing-notes/domain/api/images';
 import sharp from 'sharp';
 import {beforeEach, expect, test} from 'vitest';
 import {PRUNE_PHOTO_FILES_JOB} from '../../src/modules/photos/photo-jobs.ts';
-import {createImage, createRotatedPhoto} from '../support/images.ts';
+import {createImage, createRotatedPhoto, readHeicPhoto} from '../support/images.ts';
 import {describeError, useTestServer} from '../support/use-test-server.ts';
 import {POLLING_OPTIONS} from '../support/wait-until.ts';
 
 const JPEG_PHOTO = await createRotatedPhoto();
-// JPEG_PHOTO converted with heif-enc, with the rotation added as the `irot` property that HEIF requires.
-const HEIC_PHOTO = readFileSync(new URL('../fixtures/rotated-photo.heic', import.meta.url));
+const HEIC_PHOTO = readHeicPhoto();
 const PHOTO_ID = randomUUID();
 
 const {server, owner, reader} = useTestServer();

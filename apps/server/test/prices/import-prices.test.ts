@@ -3,13 +3,13 @@ import {sql} from 'kysely';
 import omit from 'lodash/omit.js';
 import range from 'lodash/range.js';
 import {afterAll, beforeEach, describe, expect, test} from 'vitest';
-import {runScript} from '../../../../scripts/open-data/test/run-script.ts';
-import {createTemporaryDirectory} from '../../../../scripts/open-data/test/temporary-directory.ts';
 import {createDatabase} from '../../src/database/connection.ts';
 import {importPriceArchive} from '../../src/modules/prices/import-price-archive.ts';
 import {ROC_YEAR_OFFSET} from '../../src/modules/prices/registry-row.ts';
 import {buildDatabaseConnectionConfig} from '../../src/settings/database-connection.ts';
 import {buildPriceArchive, createRentalRow, createSaleRow} from '../support/price-archive.ts';
+import {runScript} from '../support/run-script.ts';
+import {createTemporaryDirectory} from '../support/temporary-directory.ts';
 import {createTestDatabase} from '../support/test-database.ts';
 
 const testDatabase = await createTestDatabase();

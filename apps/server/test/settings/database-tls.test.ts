@@ -1,10 +1,9 @@
-import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import pg from 'pg';
 import {describe, expect, onTestFinished, test} from 'vitest';
 import {buildDatabaseConnectionConfig} from '../../src/settings/database-connection.ts';
 import {findPostgresqlBinaryDirectory, startPostgresqlCluster} from '../support/postgresql-cluster.ts';
+import {createTemporaryDirectory} from '../support/temporary-directory.ts';
 import {startTestServer} from '../support/test-server.ts';
 import {createTlsCertificate} from '../support/tls-certificate.ts';
 
@@ -20,10 +19,8 @@ async function startRemoteCluster(certificate) {
   return cluster.databaseUrl;
 }
 
-async function appendRootCertificate(databaseUrl, {cert}) {
-  const directory = await mkdtemp(join(tmpdir(), 'viewing-notes-certificate-'));
-  onTestFinished(() => rm(directory, {recursive: true}));
-  await writeFile(join(directory, 'root.pem'), cert);
+function appendRootCertificate(databaseUrl, {cert}) {
+  const directory = createTemporaryDirectory({'root.pem': cert});
   return `${databaseUrl}?sslrootcert=${join(directory, 'root.pem')}`;
 }
 
@@ -36,7 +33,7 @@ async function connectToDatabase(databaseUrl) {
 describe.skipIf(binaryDirectory === null || process.platform !== 'linux')('a remote PostgreSQL server', () => {
   test('receives every connection of the API and the job queue over TLS', async () => {
     const certificate = await createTlsCertificate(REMOTE_HOST);
-    const databaseUrl = await appendRootCertificate(await startRemoteCluster(certificate), certificate);
+    const databaseUrl = appendRootCertificate(await startRemoteCluster(certificate), certificate);
 
     const server = await startTestServer({databaseConnection: buildDatabaseConnectionConfig(databaseUrl)});
     onTestFinished(server.stop);
@@ -56,7 +53,7 @@ describe.skipIf(binaryDirectory === null || process.platform !== 'linux')('a rem
 
   test('is refused with a trusted certificate for another host', async () => {
     const certificate = await createTlsCertificate('127.0.0.1');
-    const databaseUrl = await appendRootCertificate(await startRemoteCluster(certificate), certificate);
+    const databaseUrl = appendRootCertificate(await startRemoteCluster(certificate), certificate);
 
     await expect(connectToDatabase(databaseUrl)).rejects.toMatchObject({code: 'ERR_TLS_CERT_ALTNAME_INVALID'});
   });

@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import sharp from 'sharp';
 
 export function createImage(width = 64, height = 48) {
@@ -15,4 +16,9 @@ export async function createRotatedPhoto() {
     })
     .jpeg()
     .toBuffer();
+}
+
+/** The result of `createRotatedPhoto` converted with heif-enc, with the rotation as the `irot` property of HEIF. */
+export function readHeicPhoto() {
+  return readFileSync('apps/server/test/fixtures/rotated-photo.heic');
 }

@@ -1,23 +1,14 @@
 import {execFile} from 'node:child_process';
-import {once} from 'node:events';
 import {chown, mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {createServer} from 'node:net';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
+import getPort from 'get-port';
 
 const runCommand = promisify(execFile);
 
 // PostgreSQL refuses to run as root, so root runs it as the user `nobody`, who may have no access to root's TMPDIR.
 const NOBODY = {uid: 65534, gid: 65534};
 const DIRECTORY_PREFIX = '/tmp/postgresql-cluster-';
-
-async function findFreePort(host) {
-  const server = createServer().listen(0, host);
-  await once(server, 'listening');
-  const {port} = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Resolves with null when this machine has no PostgreSQL server binaries. */
 export async function findPostgresqlBinaryDirectory() {
@@ -39,7 +30,7 @@ export async function startPostgresqlCluster(binaryDirectory, {host = '127.0.0.1
   const owner = process.getuid() === 0 ? NOBODY : {uid: process.getuid(), gid: process.getgid()};
   await chown(directory, owner.uid, owner.gid);
   const dataDirectory = join(directory, 'data');
-  const port = await findFreePort(host);
+  const port = await getPort({host});
   const serverOptions = `-h ${host} -p ${port} -c unix_socket_directories= -c fsync=off -c ssl=${Boolean(certificate)}`;
 
   async function writeDataFile(name, content) {

@@ -1,23 +1,13 @@
 // The process that server-process.ts forks. It cleans up and exits when its parent disconnects or dies.
-import {createProcessImageReader} from '@viewing-notes/ad-reader/process-reader';
 import {DEFAULT_REMOTE_CONFIG} from '@viewing-notes/domain/api/config';
 import closeWithGrace from 'close-with-grace';
-import {createFailingImageReader, createFixedImageReader} from '../../dev/fake-image-readers.ts';
+import {createImageReader} from '../../dev/image-readers.ts';
 import type {ServerProcessOptions} from './server-process.ts';
 import {startTestServer} from './test-server.ts';
 
-const IMAGE_READER_FACTORIES = {
-  real: () =>
-    createProcessImageReader({
-      openDataDirectory: process.env.OPEN_DATA_DIRECTORY ?? 'open-data',
-    }),
-  fake: createFixedImageReader,
-  failing: createFailingImageReader,
-};
-
 const {imageReader = 'fake', config}: ServerProcessOptions = JSON.parse(process.argv[2]);
 const server = await startTestServer({
-  imageReader: IMAGE_READER_FACTORIES[imageReader](),
+  imageReader: createImageReader(imageReader),
   config: {...DEFAULT_REMOTE_CONFIG, ...config},
 });
 

@@ -2,13 +2,14 @@
 import {type ChildProcess, fork} from 'node:child_process';
 import {once} from 'node:events';
 import type {RemoteConfig} from '@viewing-notes/domain/api/config';
+import type {ImageReaderName} from '../../dev/image-readers.ts';
 
 const CHILD_SCRIPT_PATH = 'apps/server/test/support/server-child.ts';
 const STARTUP_MESSAGE_ID = 0;
 
 export interface ServerProcessOptions {
   /** Defaults to `fake`. */
-  imageReader?: 'real' | 'fake' | 'failing';
+  imageReader?: ImageReaderName;
   config?: Partial<RemoteConfig>;
 }
 

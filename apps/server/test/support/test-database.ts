@@ -16,7 +16,7 @@ import {buildDatabaseConnectionConfig} from '../../src/settings/database-connect
 const TEMPLATE_PREFIX = 'viewing_notes_template_';
 const MIGRATION_DIRECTORY = join(import.meta.dirname, '../../src/database/migrations');
 
-export interface TestDatabase {
+interface TestDatabase {
   databaseUrl: string;
   drop(): Promise<void>;
 }

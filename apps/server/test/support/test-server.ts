@@ -5,7 +5,7 @@ import {DEFAULT_REMOTE_CONFIG} from '@viewing-notes/domain/api/config';
 import type {SessionRequest} from '@viewing-notes/domain/api/users';
 import {CompiledQuery} from 'kysely';
 import noop from 'lodash/noop.js';
-import {createFixedImageReader} from '../../dev/fake-image-readers.ts';
+import {createFixedImageReader} from '../../dev/image-readers.ts';
 import {createFakeProviders} from '../../dev/fake-providers.ts';
 import {buildApp} from '../../src/app.ts';
 import type {Dependencies} from '../../src/dependencies.ts';

@@ -9,7 +9,7 @@ import {userSchema} from './users.ts';
 export const CHANGE_PAGE_SIZE = 50;
 
 /** The current state of one changed record. A null `note` or `save` is a tombstone. */
-export const changeSchema = z.discriminatedUnion('type', [
+const changeSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('note'), noteId: idSchema, note: ownNoteSchema.nullable()}),
   z.object({type: z.literal('save'), noteId: idSchema, save: saveSchema.nullable()}),
   z.object({type: z.literal('user'), user: userSchema}),

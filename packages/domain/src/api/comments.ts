@@ -3,7 +3,7 @@ import {describeRefinement} from '../validation/field-errors.ts';
 import {createTextSchema, idSchema, timestampSchema} from '../validation/text-schemas.ts';
 import {authorSchema} from './users.ts';
 
-export const MAX_COMMENT_LENGTH = 500;
+const MAX_COMMENT_LENGTH = 500;
 
 // Trimming keeps zero-width and direction characters, which pasted text can consist of.
 const VISIBLE_CHARACTER_PATTERN = /[^\s\u200B-\u200F\u202A-\u202E\u2060-\u2069]/;

@@ -7,8 +7,8 @@ import {idSchema} from '../validation/text-schemas.ts';
 
 export const IMPORT_TIMEOUT_MS = 30_000;
 
-export const IMPORT_STATES = ['uploading', 'reading', 'done', 'failed'] as const;
-export const IMPORT_ERRORS = ['no_listing', 'timeout', 'cancelled', 'image_corrupt', 'reader_failed'] as const;
+const IMPORT_STATES = ['uploading', 'reading', 'done', 'failed'] as const;
+const IMPORT_ERRORS = ['no_listing', 'timeout', 'cancelled', 'image_corrupt', 'reader_failed'] as const;
 
 const listingFieldsSchema = z.object({
   ...pick(homeDescriptionSchema.shape, LISTING_FIELD_NAMES),

@@ -17,7 +17,7 @@ export const mutationShape = {mutationId: idSchema, baseRevision: revisionSchema
 
 export const noteParamsSchema = z.object({noteId: idSchema});
 
-export const engagementCountsSchema = z.object({
+const engagementCountsSchema = z.object({
   likeCount: z.number().int(),
   saveCount: z.number().int(),
   commentCount: z.number().int(),

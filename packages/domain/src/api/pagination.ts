@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {createTextSchema} from '../validation/text-schemas.ts';
 
 export const DEFAULT_PAGE_SIZE = 20;
-export const MAX_PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 100;
 const MAX_CURSOR_LENGTH = 200;
 
 export const cursorSchema = createTextSchema(MAX_CURSOR_LENGTH).optional();

@@ -7,7 +7,7 @@ import type {Facility, FacilityDataset, FacilityType} from './facility.ts';
 
 export const NEARBY_RADIUS_METERS = 500;
 
-export interface NearbyFacility {
+interface NearbyFacility {
   facility: Facility;
   type: FacilityType;
   /** The straight-line distance, rounded to a meter. */

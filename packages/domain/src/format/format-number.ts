@@ -1,6 +1,7 @@
 import round from 'lodash/round.js';
 
-const MAX_FRACTION_DIGITS = 4;
+/** Four decimal places of 萬 represent every whole TWD amount. */
+export const MAX_FRACTION_DIGITS = 4;
 const groupedNumberFormat = new Intl.NumberFormat('en-US', {maximumFractionDigits: MAX_FRACTION_DIGITS});
 
 /** Adds thousands separators and omits trailing zeros. */

@@ -1,15 +1,14 @@
 import type {Language} from '../language.ts';
 import type {DealType} from '../notes/note-enums.ts';
-import {formatNumber, formatTenths} from './format-number.ts';
+import {TEN_THOUSAND} from '../text/numerals.ts';
+import {formatNumber, formatTenths, MAX_FRACTION_DIGITS} from './format-number.ts';
 
 const THOUSAND = 1000;
-const WAN = 10_000;
 const MILLION = 1_000_000;
-const YI = 100_000_000;
-const EXACT_FRACTION_DIGITS = 4;
+const HUNDRED_MILLION = 100_000_000;
 
 /** Screens set `unit` in smaller type than `amount`. */
-export interface PriceParts {
+interface PriceParts {
   amount: string;
   unit: string;
 }
@@ -40,29 +39,29 @@ export function formatPricePerPing(pricePerPing: number, dealType: DealType, lan
 
 /** A price per ping without its `/坪`: `84.7萬`, `NT$847K` or `2,250元`. */
 export function formatUnitPrice(pricePerPing: number, dealType: DealType, language: Language): string {
-  if (dealType === 'rent' || pricePerPing < WAN) {
+  if (dealType === 'rent' || pricePerPing < TEN_THOUSAND) {
     return formatAmount(pricePerPing, language);
   }
   return language === 'zh-TW'
-    ? `${formatTenths(pricePerPing / WAN)}萬`
+    ? `${formatTenths(pricePerPing / TEN_THOUSAND)}萬`
     : `NT$${formatNumber(pricePerPing / THOUSAND)}K`;
 }
 
 function formatChineseSalePrice(price: number): PriceParts {
-  if (price < WAN) {
+  if (price < TEN_THOUSAND) {
     return {amount: formatNumber(price), unit: '元'};
   }
-  const yiCount = Math.floor(price / YI);
-  const wanCount = (price % YI) / WAN;
+  const yiCount = Math.floor(price / HUNDRED_MILLION);
+  const wanCount = (price % HUNDRED_MILLION) / TEN_THOUSAND;
   if (wanCount === 0) {
     return {amount: formatNumber(yiCount), unit: '億'};
   }
   const yiPrefix = yiCount > 0 ? `${yiCount}億` : '';
-  return {amount: yiPrefix + formatNumber(wanCount, EXACT_FRACTION_DIGITS), unit: '萬'};
+  return {amount: yiPrefix + formatNumber(wanCount, MAX_FRACTION_DIGITS), unit: '萬'};
 }
 
 function formatEnglishSalePrice(price: number): PriceParts {
   return price < MILLION
     ? {amount: formatAmount(price, 'en'), unit: ''}
-    : {amount: `NT$${formatNumber(price / MILLION, EXACT_FRACTION_DIGITS)}M`, unit: ''};
+    : {amount: `NT$${formatNumber(price / MILLION, MAX_FRACTION_DIGITS)}M`, unit: ''};
 }

@@ -17,7 +17,7 @@ export interface DistrictKey {
   district: string;
 }
 
-/** The 22 cities and counties with their 368 districts. Source: scripts/generate-district-names.ts. */
+/** The 22 cities and counties with their 368 districts. Source: scripts/open-data/generate-district-names.ts. */
 export const CITIES: readonly City[] = districtNames;
 
 export function normalizeRegionName(name: string): string {

@@ -38,7 +38,7 @@ const ROAD_ENDING_PATTERN = /^[東西南北中]?[一二三四五六七八九十\
 const MAX_DISTRICT_LOOKAHEAD = 24;
 
 /** Removes the final 市, 縣, 區, 鄉 or 鎮. */
-export function removeRegionSuffix(name: string): string {
+function removeRegionSuffix(name: string): string {
   return name.slice(0, -1);
 }
 

@@ -2,7 +2,7 @@ import type {ChecklistAnswers} from './note-content.ts';
 import type {ChecklistKey, DealType} from './note-enums.ts';
 
 export const CHECKLIST_GROUPS = ['layout', 'build', 'surroundings', 'terms'] as const;
-export type ChecklistGroup = (typeof CHECKLIST_GROUPS)[number];
+type ChecklistGroup = (typeof CHECKLIST_GROUPS)[number];
 
 export const CHECKLISTS = {
   rent: {
@@ -51,7 +51,7 @@ export const ESSENTIAL_CHECKLIST_KEYS: Record<DealType, readonly ChecklistKey[]>
 };
 
 /** The items whose `problem` answer is a red flag. */
-export const RED_FLAG_KEYS = {
+const RED_FLAG_KEYS = {
   rent: ['water_leaks', 'water_heater', 'fire_safety', 'ownership', 'legal_structure'],
   buy: ['water_leaks', 'structural_condition', 'concrete_condition', 'land_registry', 'disclosure'],
 } as const satisfies Record<DealType, readonly ChecklistKey[]>;

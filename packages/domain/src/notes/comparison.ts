@@ -73,7 +73,7 @@ const ROW_DEFINITIONS = {
 
 export type ComparisonRowKey = keyof typeof ROW_DEFINITIONS;
 
-export interface ComparisonRow<Home> {
+interface ComparisonRow<Home> {
   key: ComparisonRowKey;
   /** `text` is null for an unknown value. */
   cells: {home: Home; text: string | null; isBest: boolean}[];

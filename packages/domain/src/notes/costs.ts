@@ -7,7 +7,7 @@ const MONTHS_PER_YEAR = 12;
 export const FEE_FIELDS = ['electricityPricePerKwh', 'managementFee', 'otherMonthlyFees'] as const;
 export type FeeField = (typeof FEE_FIELDS)[number];
 
-export interface MortgageEstimate {
+interface MortgageEstimate {
   downPayment: number;
   loanAmount: number;
   /** The interest-only payment; null without a grace period. */

@@ -166,7 +166,6 @@ function isInteriorAreaWithinTotal({interiorAreaPing, parkingAreaPing, areaPing}
 
 export type NoteContent = z.infer<typeof noteContentSchema>;
 export type NoteContentInput = z.input<typeof noteContentSchema>;
-export type AgentRating = NoteContent['agentRating'];
 export type PhotoReference = z.infer<typeof photoReferenceSchema>;
 export type PrivateDetails = z.infer<typeof privateDetailsSchema>;
 export type ChecklistAnswers = PrivateDetails['checklistAnswers'];

@@ -1,6 +1,6 @@
 import get from 'lodash/get.js';
 import {formatFloorNumber} from '../format/format-home.ts';
-import {formatNumber} from '../format/format-number.ts';
+import {formatNumber, MAX_FRACTION_DIGITS} from '../format/format-number.ts';
 import {TEN_THOUSAND} from '../text/numerals.ts';
 import {
   parseAmount,
@@ -21,9 +21,6 @@ interface NumberField {
   parseText(text: string, dealType: DealType): ParsedNumber;
   formatValue(value: number, dealType: DealType): string;
 }
-
-/** Four decimal places of 萬 represent every whole TWD amount. */
-const MAX_FRACTION_DIGITS = 4;
 
 function formatValue(value: number): string {
   return formatNumber(value, MAX_FRACTION_DIGITS);

@@ -3,7 +3,7 @@ import type {HomeDescription} from '../notes/note-content.ts';
 
 /** Whether a sale's price per ping still contains a parking space. */
 export const PARKING_BASES = ['excluded', 'included'] as const;
-export type ParkingBasis = (typeof PARKING_BASES)[number];
+type ParkingBasis = (typeof PARKING_BASES)[number];
 
 export type PricedHome = Pick<HomeDescription, 'dealType' | 'price' | 'areaPing' | 'parkingPrice' | 'parkingAreaPing'>;
 

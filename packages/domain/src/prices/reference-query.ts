@@ -5,7 +5,7 @@ import type {HomeDescription} from '../notes/note-content.ts';
 import {NOTE_RANGES} from '../notes/note-limits.ts';
 import {getParkingBasis, type PricedHome} from './price-basis.ts';
 
-export type ReferencedHome = PricedHome &
+type ReferencedHome = PricedHome &
   AddressFields &
   Pick<HomeDescription, 'buildingType' | 'rentalType' | 'buildingAgeYears' | 'floor' | 'totalFloors'>;
 

@@ -1,19 +1,13 @@
 import {describe, expect, test} from 'vitest';
 import {mergeNoteContent} from '../../src/notes/merge-note-content.ts';
-import {noteContentSchema} from '../../src/notes/note-content.ts';
+import {buildHome} from '../support/build-home.ts';
 
 function mergeChanges(baseFields, localChanges, remoteChanges) {
-  const base = noteContentSchema.parse({
-    title: 'Base',
-    scoreLayout: 3,
-    scoreBuild: 3,
-    scoreSurroundings: 3,
-    ...baseFields,
-  });
+  const base = buildHome(baseFields);
   return mergeNoteContent({
     base,
-    local: noteContentSchema.parse({...base, ...localChanges}),
-    remote: noteContentSchema.parse({...base, ...remoteChanges}),
+    local: buildHome({...base, ...localChanges}),
+    remote: buildHome({...base, ...remoteChanges}),
   });
 }
 

@@ -24,9 +24,9 @@ test.each([
 test('repeated merges add each line once', () => {
   const expectedLines = ['base'];
   let base = 'base';
-  for (let round = 0; round < 10; round++) {
-    base = mergeText({base, local: `${base}\nlocal ${round}`, remote: `${base}\nremote ${round}`});
-    expectedLines.push(`remote ${round}`, `local ${round}`);
+  for (let roundIndex = 0; roundIndex < 10; roundIndex++) {
+    base = mergeText({base, local: `${base}\nlocal ${roundIndex}`, remote: `${base}\nremote ${roundIndex}`});
+    expectedLines.push(`remote ${roundIndex}`, `local ${roundIndex}`);
   }
 
   expect(base.split('\n')).toEqual(expectedLines);

@@ -14,7 +14,7 @@ const EXCLUSION_CAUSES: SkipCause[] = ['not_a_home', 'non_market_deal', 'subsidi
 
 const toColumnName = memoize(snakeCase);
 
-export interface ImportSummary {
+interface ImportSummary {
   /** New transactions, and stored ones that the archive corrects. */
   importedCount: number;
   /** Stored transactions whose corrected row has one of EXCLUSION_CAUSES. */

@@ -4,17 +4,14 @@ import {join} from 'node:path';
 import {getTaiwanDate} from '@viewing-notes/domain/format/format-date';
 import {sql} from 'kysely';
 import sortBy from 'lodash/sortBy.js';
-import {
-  PRICE_ARCHIVE_DIRECTORY_NAME,
-  resolveOpenDataDirectory,
-} from '../../../../../scripts/open-data/open-data-directory.ts';
 import {createDatabase, type Database} from '../../database/connection.ts';
 import {migrateDatabase} from '../../database/migrate.ts';
+import {buildDatabaseConnectionConfig} from '../../settings/database-connection.ts';
+import {DEFAULT_DATABASE_URL} from '../../settings/defaults.ts';
+import {PRICE_ARCHIVE_DIRECTORY_NAME, resolveOpenDataDirectory} from '../../settings/open-data-directory.ts';
 import {importPriceArchive} from './import-price-archive.ts';
 import {InvalidArchiveError, readPublicationTime} from './read-price-archive.ts';
 import {updateRoadPriceLevels} from './road-price-levels.ts';
-import {buildDatabaseConnectionConfig} from '../../settings/database-connection.ts';
-import {DEFAULT_DATABASE_URL} from '../../settings/default-database-url.ts';
 
 async function importPrices(): Promise<void> {
   const archiveDirectory = join(resolveOpenDataDirectory(process.env), PRICE_ARCHIVE_DIRECTORY_NAME);

@@ -5,7 +5,7 @@ import {onTestFinished} from 'vitest';
 
 /** Creates a directory with `files`, keyed by relative path, and deletes it when the test ends. */
 export function createTemporaryDirectory(files = {}) {
-  const directory = mkdtempSync(join(tmpdir(), 'open-data-'));
+  const directory = mkdtempSync(join(tmpdir(), 'viewing-notes-test-'));
   onTestFinished(() => rmSync(directory, {recursive: true}));
   for (const [relativePath, content] of Object.entries(files)) {
     mkdirSync(dirname(join(directory, relativePath)), {recursive: true});

@@ -2,7 +2,7 @@ import {execFile} from 'node:child_process';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
-const REPOSITORY_DIRECTORY = join(import.meta.dirname, '../../..');
+const REPOSITORY_DIRECTORY = join(import.meta.dirname, '../../../..');
 
 /** Runs a script with a working directory outside the repository, as Xcode and Gradle may. */
 export function runScript([scriptPath, ...scriptArguments], environment) {

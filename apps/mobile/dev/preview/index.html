@@ -29,6 +29,15 @@
       #root [aria-hidden='true'][style*='z-index: -1'] {
         visibility: hidden;
       }
+      /* As on a phone, a list's content is a flex column that can fill the list. */
+      .legend-list-content-container,
+      :has(> .legend-list-content-container) {
+        display: flex !important;
+        flex-direction: column;
+      }
+      .legend-list-content-container {
+        flex-shrink: 0;
+      }
       #toast {
         position: fixed;
         z-index: 10000;

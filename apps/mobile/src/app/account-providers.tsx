@@ -3,9 +3,9 @@ import {useEffect, useMemo, useState, type ReactElement, type ReactNode} from 'r
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import type {Account} from '../data/account.ts';
-import {ApiError} from '../data/api/api-errors.ts';
+import {isTransientError} from '../data/api/api-errors.ts';
 import type {SessionManager} from '../data/session/session-state.ts';
-import {AccountContext} from '../features/account/account-context.ts';
+import {SessionContext} from '../features/account/account-context.ts';
 import {useIsOnline, usePlatform} from '../platform/platform-context.ts';
 
 const MAX_RETRY_COUNT = 2;
@@ -50,9 +50,9 @@ export function AccountProviders({account, sessionManager, children}: AccountPro
   );
 
   return (
-    <AccountContext value={session}>
+    <SessionContext value={session}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-    </AccountContext>
+    </SessionContext>
   );
 }
 
@@ -67,6 +67,5 @@ function createQueryClient(): QueryClient {
 }
 
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
-  const isRefusal = error instanceof ApiError && error.status < 500;
-  return !isRefusal && failureCount < MAX_RETRY_COUNT;
+  return isTransientError(error) && failureCount < MAX_RETRY_COUNT;
 }

@@ -33,6 +33,7 @@ export interface NoteSave {
 
 export interface NoteStore {
   listNoteIds(query: NoteListQuery, limit: number): string[];
+  countMatchingNotes(query: NoteListQuery): number;
   listAllNotes(): LocalNote[];
   listCities(): string[];
   getNote(noteId: string): LocalNote | null;
@@ -114,6 +115,8 @@ export interface SyncController {
   /** Resolves when no sync or photo transfer is running. It does not wait for a scheduled retry. */
   waitUntilIdle(): Promise<void>;
   getStatus(): SyncStatus;
+  /** False from the first sign-in on this device until a page of the account's records has arrived. */
+  hasPulledChanges(): boolean;
   /** Reports each save, memo or profile edit that the server refused. It is rolled back, except for a memo. */
   subscribeToRejections(onRejection: (code: ErrorCode) => void): Unsubscribe;
 }

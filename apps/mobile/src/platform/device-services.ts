@@ -50,7 +50,7 @@ export interface LocationService {
   getCurrentLocation(): Promise<LocationResult>;
 }
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -11,7 +11,7 @@ interface BannerProps {
   icon: LucideIcon;
   message: string;
   tone?: Tone;
-  action?: {label: string; onPress(): void};
+  action?: {label: string; isBusy?: boolean; onPress(): void};
 }
 
 export function Banner({icon, message, tone = 'neutral', action}: BannerProps): ReactElement {
@@ -23,7 +23,7 @@ export function Banner({icon, message, tone = 'neutral', action}: BannerProps): 
       <Text variant="callout" color={foreground} aria-live="polite" style={styles.message}>
         {message}
       </Text>
-      {action && <Button variant="text" label={action.label} onPress={action.onPress} />}
+      {action && <Button variant="text" {...action} />}
     </View>
   );
 }

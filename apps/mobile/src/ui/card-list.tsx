@@ -56,12 +56,13 @@ export function CardList<Item>({ref, ...props}: CardListProps<Item>): ReactEleme
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={styles.list}
-      contentContainerStyle={props.contentStyle}
+      contentContainerStyle={[props.contentStyle, props.items.length === 0 && styles.emptyContent]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: {flex: 1},
+  emptyContent: {flexGrow: 1},
   item: {paddingBottom: spacing.md},
 });

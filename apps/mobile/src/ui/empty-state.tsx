@@ -42,7 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 2 * spacing.xxl,
+    paddingVertical: spacing.xxl,
   },
   iconCircle: {
     marginBottom: spacing.sm,

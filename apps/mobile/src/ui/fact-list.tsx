@@ -32,5 +32,5 @@ export function FactList({facts}: {facts: readonly Fact[]}): ReactNode {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg},
-  value: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
+  value: {flexShrink: 1, marginStart: 'auto'},
 });

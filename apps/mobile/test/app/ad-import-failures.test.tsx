@@ -57,6 +57,18 @@ test('a dropped upload is reported as a connection failure', async () => {
   expect(await screen.findByText('Connection failed, try again')).toBeOnTheScreen();
 });
 
+test('Retry uploads the same image after a dropped upload', async () => {
+  services.network.setInterceptor(() => Promise.reject(new Error('connection reset')));
+  await importAdImage(services, adUri);
+  await screen.findByText('Connection failed, try again');
+  services.network.setInterceptor(null);
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(services.toasts.showToast).toHaveBeenCalledWith(FAILURE_MESSAGE, 'error'));
+  expect(services.imagePicker.pickImages).toHaveBeenCalledTimes(1);
+});
+
 test('Cancel aborts a stalled upload and shows no error', async () => {
   const fetchSpy = jest.spyOn(services.network, 'fetch');
   services.network.setInterceptor(({path}, forwardRequest) =>

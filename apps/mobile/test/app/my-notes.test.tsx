@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
 import {StyleSheet} from 'react-native';
 import {pressButton, pressControl, setUpAppTests, typeText} from '../support/app-harness.tsx';
+import {findDraft, openNewNote, queryAllDrafts} from '../support/editor-actions.ts';
 import {ROW_HEIGHT, scrollList} from '../support/simulate-layout.ts';
 
 const {launchWithNotes} = setUpAppTests();
@@ -136,6 +137,44 @@ test('offers to clear a search without matches', async () => {
   await pressButton('Clear filters');
 
   await expectTitles(['Home C', 'Home B', 'Home A']);
+});
+
+test('counts the matching notes beyond the first page', async () => {
+  await launchWithNotes([{title: 'Penthouse'}, ...times(45, (index) => ({title: `Home ${index}`}))]);
+
+  await typeText('Search titles, addresses, notes', 'home');
+
+  expect(await screen.findByText('Matching notes: 45')).toBeOnTheScreen();
+});
+
+describe('a draft', () => {
+  beforeEach(async () => {
+    await launchWithNotes(NOTES);
+    await openNewNote();
+    await typeText('Title', '台大套房');
+    await typeText('Monthly rent', '9500');
+    await pressButton('Cancel');
+    await findDraft('台大套房');
+  });
+
+  test('shows its price', async () => {
+    expect(await screen.findByText('NT$9,500/mo')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['臺大', 1],
+    ['Home', 0],
+  ])('search for %s lists %i drafts', async (searchText, expectedCount) => {
+    await typeText('Search titles, addresses, notes', searchText);
+
+    expect(queryAllDrafts()).toHaveLength(expectedCount);
+  });
+
+  test('is hidden by the filter of the other deal type', async () => {
+    await pressButton('Buy');
+
+    expect(queryAllDrafts()).toHaveLength(0);
+  });
 });
 
 test('scrolls past the first page', async () => {

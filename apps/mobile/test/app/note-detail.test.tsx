@@ -124,6 +124,16 @@ test('shows a changed status in My Notes', async () => {
   expect(await screen.findByRole('button', {name: /Park view/})).toHaveTextContent(/Negotiating/);
 });
 
+test("counts the owner's save offline", async () => {
+  const services = await launchWithNotes([{title: 'Park view'}]);
+  await pressButton(/^Park view/);
+  services.network.setOnline(false);
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', {name: 'Save'})).toHaveAccessibilityValue({text: '1'});
+});
+
 test('deletes a note after a confirmation', async () => {
   await openOwnNote({});
 

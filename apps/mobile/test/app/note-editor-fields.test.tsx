@@ -46,7 +46,7 @@ describe('address', () => {
   test('a search result sets the city and the district', async () => {
     await pressButton('City and district');
 
-    await typeText('Search districts', '大安');
+    await typeText('Search district', '大安');
     await pressButton("Da'an District, Taichung City");
 
     expect(await saveNote()).toMatchObject({city: '臺中市', district: '大安區'});

@@ -280,6 +280,13 @@ describe('a note that the server rejected', () => {
     expect(await screen.findByHintText(BLOCKED_TERM_ERROR)).toHaveDisplayValue('It is a scam');
   });
 
+  test('offers no Retry, which would resend the same text', async () => {
+    await pressButton('Cancel');
+
+    await screen.findByText('Not synced');
+    expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
+  });
+
   test('syncs once the field is corrected', async () => {
     await typeText('Notes', 'It is overpriced');
     await pressButton('Save');

@@ -1,9 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {pressButton, pressControl, setUpAppTests} from '../support/app-harness.tsx';
+import {insertSales, LAST_YEAR} from '../support/price-transactions.ts';
 
 const {launchWithNotes, restartApp, runSql} = setUpAppTests();
 
-const LAST_YEAR = new Date().getFullYear() - 1;
 /** TWD 1,003,676 per ping without parking, and TWD 846,591 with it. */
 const SALE = {
   title: 'Park view',
@@ -17,18 +17,6 @@ const SALE = {
   address: '信義路三段147號',
 };
 
-/** Inserts one sale a month from January, at TWD 1,060,000 per ping without parking and TWD 870,000 with it. */
-function insertSales(district, saleCount) {
-  return runSql(
-    `INSERT INTO price_transactions (id, deal_type, city, district, address, road, section, transacted_on,
-       price, area_ping, has_parking, parking_price, parking_area_ping, building_type)
-     SELECT gen_random_uuid(), 'buy', '臺北市', $1, '信義路三段9號', '信義路', '三段', make_date($2, month, 1),
-       34800000, 40, true, 3000000, 10, 'high_rise'
-     FROM generate_series(1, $3::int) AS month`,
-    [district, LAST_YEAR, saleCount],
-  );
-}
-
 async function openSale(overrides = {}) {
   const services = await launchWithNotes([{...SALE, ...overrides}]);
   await pressButton(/Park view/);
@@ -40,8 +28,8 @@ function listPriceRequests(services) {
 }
 
 beforeAll(async () => {
-  await insertSales('大安區', 5);
-  await insertSales('信義區', 4);
+  await insertSales(runSql, '大安區', 5);
+  await insertSales(runSql, '信義區', 4);
 });
 
 test('compares the asking price without parking', async () => {

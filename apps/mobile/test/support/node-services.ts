@@ -6,7 +6,7 @@ import type {DataServices} from '../../src/data/data-services.ts';
 import type {DatabaseService, FileService, SecretService, SqlValue} from '../../src/platform/storage-services.ts';
 import {createTestNetwork, type TestNetwork} from './test-network.ts';
 
-export interface NodeServices extends Pick<DataServices, 'apiBaseUrl' | 'databases' | 'files' | 'secrets'> {
+interface NodeServices extends Pick<DataServices, 'apiBaseUrl' | 'databases' | 'files' | 'secrets'> {
   network: TestNetwork;
 }
 

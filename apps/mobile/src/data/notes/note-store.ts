@@ -7,7 +7,7 @@ import {deleteSaveRow} from '../saves/save-rows.ts';
 import {enqueueVisibility} from './enqueue-visibility.ts';
 import {getLocalNote, listLocalNotes} from './local-notes.ts';
 import {deleteNoteRows, mayExistOnServer, readNote, writeNote, type NoteRecord} from './note-rows.ts';
-import {listCities, listNoteIds} from './note-summary-rows.ts';
+import {countMatchingNotes, listCities, listNoteIds} from './note-summary-rows.ts';
 import {saveNote, setDecisionStatus} from './save-note.ts';
 
 export function createNoteStore({database, photoFiles}: AccountContext, requestSync: () => void): NoteStore {
@@ -29,6 +29,7 @@ export function createNoteStore({database, photoFiles}: AccountContext, requestS
 
   return {
     listNoteIds: (query, limit) => listNoteIds(database, query, limit),
+    countMatchingNotes: (query) => countMatchingNotes(database, query),
     listAllNotes: () => listLocalNotes(database),
     listCities: () => listCities(database),
     getNote: (noteId) => getLocalNote(database, noteId),

@@ -5,6 +5,7 @@ import type {NoteContent} from '@viewing-notes/domain/notes/note-content';
 import type {Visibility} from '@viewing-notes/domain/notes/note-enums';
 import {calculateOverallScore} from '@viewing-notes/domain/notes/scores';
 import {normalizeSearchText} from '@viewing-notes/domain/text/normalize-text';
+import type {SqlValue} from '../../platform/storage-services.ts';
 import type {NoteListQuery, NoteSort} from '../account.ts';
 import type {Database} from '../database/database.ts';
 import type {NoteRecord} from './note-rows.ts';
@@ -67,6 +68,24 @@ function buildSearchText(content: NoteContent): string {
 }
 
 export function listNoteIds(database: Database, query: NoteListQuery, limit: number): string[] {
+  const {whereClause, parameters} = buildFilter(query);
+  const rows = database.selectRows<{note_id: string}>(
+    `SELECT note_id FROM note_summaries ${whereClause} ORDER BY ${ORDER_BY_SORT[query.sort]} LIMIT ?`,
+    [...parameters, limit],
+  );
+  return rows.map((row) => row.note_id);
+}
+
+export function countMatchingNotes(database: Database, query: NoteListQuery): number {
+  const {whereClause, parameters} = buildFilter(query);
+  const [row] = database.selectRows<{note_count: number}>(
+    `SELECT count(*) AS note_count FROM note_summaries ${whereClause}`,
+    parameters,
+  );
+  return row?.note_count ?? 0;
+}
+
+function buildFilter(query: NoteListQuery): {whereClause: string; parameters: SqlValue[]} {
   const searchWords = normalizeSearchText(query.searchText).match(/\S+/g);
   const conditions = [
     {sql: 'deal_type = ?', value: query.dealType},
@@ -77,11 +96,7 @@ export function listNoteIds(database: Database, query: NoteListQuery, limit: num
     {sql: CONTAINS_ALL_WORDS, value: searchWords && JSON.stringify(searchWords)},
   ].filter(({value}) => value !== null);
   const whereClause = conditions.length > 0 ? `WHERE ${conditions.map(({sql}) => sql).join(' AND ')}` : '';
-  const rows = database.selectRows<{note_id: string}>(
-    `SELECT note_id FROM note_summaries ${whereClause} ORDER BY ${ORDER_BY_SORT[query.sort]} LIMIT ?`,
-    [...conditions.map(({value}) => value), limit],
-  );
-  return rows.map((row) => row.note_id);
+  return {whereClause, parameters: conditions.map(({value}) => value)};
 }
 
 /** The cities that have a note, in the order of the city picker. */

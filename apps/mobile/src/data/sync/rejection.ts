@@ -1,17 +1,10 @@
 import {STATUS_BY_ERROR_CODE} from '@viewing-notes/domain/api/errors';
-import {ApiError} from '../api/api-errors.ts';
+import {ApiError, isTransientError} from '../api/api-errors.ts';
 import type {Rejection} from '../local-records.ts';
-
-const MIN_SERVER_ERROR_STATUS = 500;
 
 /** For `catch`: returns an error that refuses the request itself, and rethrows one that a retry can outlast. */
 export function returnRefusal(error: unknown): ApiError {
-  if (
-    error instanceof ApiError &&
-    error.status < MIN_SERVER_ERROR_STATUS &&
-    error.status !== STATUS_BY_ERROR_CODE.unauthenticated &&
-    error.status !== STATUS_BY_ERROR_CODE.rate_limited
-  ) {
+  if (error instanceof ApiError && !isTransientError(error) && error.status !== STATUS_BY_ERROR_CODE.unauthenticated) {
     return error;
   }
   throw error;

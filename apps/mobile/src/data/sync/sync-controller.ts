@@ -3,6 +3,7 @@ import type {SyncController} from '../account.ts';
 import type {AccountContext} from '../account-context.ts';
 import {NetworkError} from '../api/api-errors.ts';
 import {countPendingRecords} from '../outbox/outbox-rows.ts';
+import {readSetting} from '../settings/setting-rows.ts';
 import {pullChanges} from './pull-changes.ts';
 import {pushEntry} from './push-entry.ts';
 import {isIsolatedFailure, pushOutbox} from './push-outbox.ts';
@@ -68,6 +69,7 @@ export function createSyncController(
       pendingCount: countPendingRecords(database),
       failure: privacyWorker.getFailure() ?? recordWorker.getFailure() ?? uploadWorker.getFailure(),
     }),
+    hasPulledChanges: () => readSetting(database, 'changeCursor') !== null,
     subscribeToRejections: context.rejections.subscribe,
   };
 }

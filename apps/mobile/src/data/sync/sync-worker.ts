@@ -7,7 +7,7 @@ export const MAX_BACKOFF_MS = 60_000;
 const MAX_RETRY_AFTER_MS = 3_600_000;
 
 /** Runs one kind of sync work, one pass at a time, and schedules a retry when a pass fails. */
-export interface SyncWorker {
+interface SyncWorker {
   /**
    * Resolves after a pass that started after this call; concurrent calls share that pass. It skips the remaining
    * backoff, but does nothing until a `Retry-After` has elapsed. Never rejects.

@@ -9,12 +9,12 @@ interface SignedInSession {
   sessionManager: SessionManager;
 }
 
-export const AccountContext = createContext<SignedInSession | null>(null);
+export const SessionContext = createContext<SignedInSession | null>(null);
 
 function useSignedInSession(): SignedInSession {
-  const session = useContext(AccountContext);
+  const session = useContext(SessionContext);
   if (session === null) {
-    throw new Error('useSignedInSession requires an AccountContext provider');
+    throw new Error('useSignedInSession requires a SessionContext provider');
   }
   return session;
 }

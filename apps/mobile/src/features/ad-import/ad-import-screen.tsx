@@ -38,14 +38,16 @@ export function AdImportScreen({navigation, route}: ScreenProps<'AdImport'>): Re
     }
   }
 
-  const {step, importImage, reviewPastedListing, cancelReading} = useAdReader(reportUnreadableImage);
+  const {step, pickImage, importImage, reviewPastedListing, cancelReading} = useAdReader(reportUnreadableImage);
 
   switch (step.name) {
     case 'source':
       return (
         <SourceStep
           refusalMessage={step.refusalMessage}
-          onPickImage={(source) => void importImage(source)}
+          retryImageUri={step.retryImageUri}
+          onRetry={(imageUri) => void importImage(imageUri)}
+          onPickImage={(source) => void pickImage(source)}
           onPasteListing={reviewPastedListing}
           onSkip={skipImport}
         />

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {BottomSheet} from '../../ui/bottom-sheet.tsx';
 import {Button} from '../../ui/button.tsx';
 import {TextField} from '../../ui/text-field.tsx';
-import {useDiscardConfirmation} from '../device/use-discard-confirmation.ts';
+import {useDiscardConfirmation} from '../dialogs/use-discard-confirmation.ts';
 
 interface AdTextSheetProps {
   onExtract(listing: ListingFields): void;

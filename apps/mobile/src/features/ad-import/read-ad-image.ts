@@ -1,7 +1,7 @@
 import {IMPORT_TIMEOUT_MS, type ImportJob} from '@viewing-notes/domain/api/imports';
 import noop from 'lodash/noop.js';
 import type {ApiClient} from '../../data/api/api-client.ts';
-import {ApiError, NetworkError} from '../../data/api/api-errors.ts';
+import {isTransientError} from '../../data/api/api-errors.ts';
 import {createId} from '../../data/create-id.ts';
 
 // Most images are read within a second, so polling starts fast and then backs off.
@@ -58,8 +58,4 @@ async function pollJob(api: ImportApi, job: ImportJob, signal: AbortSignal): Pro
     }
     throw error;
   }
-}
-
-function isTransientError(error: unknown): boolean {
-  return error instanceof NetworkError || (error instanceof ApiError && (error.status === 429 || error.status >= 500));
 }

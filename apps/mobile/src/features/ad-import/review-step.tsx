@@ -18,7 +18,7 @@ import {ScrollScreen} from '../../ui/scroll-screen.tsx';
 import {Text} from '../../ui/text.tsx';
 import {spacing} from '../../ui/tokens.ts';
 import {Touchable} from '../../ui/touchable.tsx';
-import {useDiscardConfirmation} from '../device/use-discard-confirmation.ts';
+import {useDiscardConfirmation} from '../dialogs/use-discard-confirmation.ts';
 import {useRootNavigation} from '../navigation/routes.ts';
 import {AddressFields} from '../note-editor/fields/address-fields.tsx';
 import {useNoteForm} from '../note-editor/form/use-note-form.ts';

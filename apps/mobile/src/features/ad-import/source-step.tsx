@@ -18,21 +18,30 @@ import {AdTextSheet} from './ad-text-sheet.tsx';
 
 interface SourceStepProps {
   refusalMessage: string | null;
+  retryImageUri: string | undefined;
+  onRetry(imageUri: string): void;
   onPickImage(source: ImageSource): void;
   onPasteListing(listing: ListingFields): void;
   onSkip(): void;
 }
 
-export function SourceStep({refusalMessage, onPickImage, onPasteListing, onSkip}: SourceStepProps): ReactElement {
+export function SourceStep(props: SourceStepProps): ReactElement {
+  const {refusalMessage, retryImageUri, onRetry, onPickImage, onPasteListing, onSkip} = props;
   const {t} = useTranslation(['adImport', 'common']);
   const isOnline = useIsOnline();
   const isImportEnabled = useLocalQuery(({settings}) => settings.getRemoteConfig().import_enabled);
   const [isTextSheetOpen, setIsTextSheetOpen] = useState(false);
   const offlineProps = isOnline ? {} : {isDisabled: true, accessibilityHint: t('common:offline')};
+  const retryAction =
+    retryImageUri === undefined || !isOnline
+      ? undefined
+      : {label: t('common:retry'), onPress: (): void => onRetry(retryImageUri)};
   return (
     <ScrollScreen>
       {!isOnline && <OfflineBanner />}
-      {refusalMessage !== null && <Banner icon={CircleAlert} tone="danger" message={refusalMessage} />}
+      {refusalMessage !== null && (
+        <Banner icon={CircleAlert} tone="danger" message={refusalMessage} action={retryAction} />
+      )}
       <EmptyState icon={ScanText} title={t('source.title')} message={t('source.message')}>
         {isImportEnabled && (
           <>

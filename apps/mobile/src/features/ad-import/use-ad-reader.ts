@@ -1,7 +1,7 @@
 import type {ListingFields} from '@viewing-notes/domain/listing/listing-fields';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ApiError, NetworkError} from '../../data/api/api-errors.ts';
+import {ApiError, isTransientError, NetworkError} from '../../data/api/api-errors.ts';
 import type {ImageSource} from '../../platform/device-services.ts';
 import {usePlatform} from '../../platform/platform-context.ts';
 import {useAccount} from '../account/account-context.ts';
@@ -9,15 +9,16 @@ import {useImagePicker} from '../device/use-image-picker.ts';
 import {readAdImage} from './read-ad-image.ts';
 
 type ImportStep =
-  /** `refusalMessage` says why the previous image was not read. */
-  | {name: 'source'; refusalMessage: string | null}
+  /** `refusalMessage` says why the previous image was not read. `retryImageUri` is set when a retry can succeed. */
+  | {name: 'source'; refusalMessage: string | null; retryImageUri?: string}
   | {name: 'reading'; imageUri: string}
   /** `imageUri` is null for pasted text. */
   | {name: 'review'; listing: ListingFields; imageUri: string | null};
 
 interface AdReader {
   step: ImportStep;
-  importImage(source: ImageSource): Promise<void>;
+  pickImage(source: ImageSource): Promise<void>;
+  importImage(imageUri: string): Promise<void>;
   reviewPastedListing(listing: ListingFields): void;
   cancelReading(): void;
 }
@@ -34,15 +35,25 @@ export function useAdReader(onUnreadable: () => void): AdReader {
   const activeImport = useRef<AbortController>(null);
   useEffect(() => () => activeImport.current?.abort(), []);
 
-  async function importImage(source: ImageSource): Promise<void> {
+  function startAttempt(): AbortSignal {
     activeImport.current = new AbortController();
-    const {signal} = activeImport.current;
+    return activeImport.current.signal;
+  }
+
+  async function pickImage(source: ImageSource): Promise<void> {
+    const signal = startAttempt();
     const [imageUri] = await pickImages({source, maxCount: 1, purpose: 'ad'});
-    if (imageUri === undefined || signal.aborted) {
-      return;
+    if (imageUri !== undefined && !signal.aborted) {
+      await importImage(imageUri);
     }
+  }
+
+  async function importImage(imageUri: string): Promise<void> {
+    const signal = startAttempt();
     setStep({name: 'reading', imageUri});
-    const nextStep = await readImage(imageUri, signal).catch((error) => (signal.aborted ? null : handleRefusal(error)));
+    const nextStep = await readImage(imageUri, signal).catch((error) =>
+      signal.aborted ? null : handleRefusal(error, imageUri),
+    );
     if (signal.aborted) {
       return;
     }
@@ -61,9 +72,10 @@ export function useAdReader(onUnreadable: () => void): AdReader {
     return state === 'done' && extracted !== null ? {name: 'review', listing: extracted, imageUri} : null;
   }
 
-  function handleRefusal(error: unknown): ImportStep {
+  function handleRefusal(error: unknown, imageUri: string): ImportStep {
+    const retryImageUri = isTransientError(error) ? imageUri : undefined;
     if (error instanceof NetworkError) {
-      return {name: 'source', refusalMessage: t('network')};
+      return {name: 'source', refusalMessage: t('network'), retryImageUri};
     }
     if (!(error instanceof ApiError)) {
       crashReports.reportError(error);
@@ -72,7 +84,7 @@ export function useAdReader(onUnreadable: () => void): AdReader {
     if (error.code === 'import_disabled') {
       void settings.refreshRemoteConfig();
     }
-    return {name: 'source', refusalMessage: t([`api.${error.code}`, 'unexpected'])};
+    return {name: 'source', refusalMessage: t([`api.${error.code}`, 'unexpected']), retryImageUri};
   }
 
   function cancelReading(): void {
@@ -82,6 +94,7 @@ export function useAdReader(onUnreadable: () => void): AdReader {
 
   return {
     step,
+    pickImage,
     importImage,
     reviewPastedListing: (listing) => setStep({name: 'review', listing, imageUri: null}),
     cancelReading,

@@ -4,7 +4,7 @@ import {createContext, useContext, type ReactElement, type ReactNode} from 'reac
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../ui/card.tsx';
 import {Text} from '../../ui/text.tsx';
-import {useDiscardConfirmation} from '../device/use-discard-confirmation.ts';
+import {useDiscardConfirmation} from '../dialogs/use-discard-confirmation.ts';
 import {useValidatedText} from '../errors/use-validated-text.ts';
 import {useRootNavigation} from '../navigation/routes.ts';
 

@@ -11,7 +11,7 @@ import {createThemedStyles} from '../../ui/theme.ts';
 import {spacing} from '../../ui/tokens.ts';
 import {useAccount} from '../account/account-context.ts';
 import {AuthorLine} from '../community/author-line.tsx';
-import {useDeleteConfirmation} from '../device/use-delete-confirmation.ts';
+import {useDeleteConfirmation} from '../dialogs/use-delete-confirmation.ts';
 import {ReportSheet} from '../moderation/report-sheet.tsx';
 import {useDeleteComment} from './comment-queries.ts';
 

@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../ui/text.tsx';
 import {spacing} from '../../ui/tokens.ts';
-import {Avatar} from '../note-display/avatar.tsx';
+import {Avatar} from '../account/avatar.tsx';
 
 const MAX_RELATIVE_DAY_COUNT = 30;
 const ELAPSED_UNITS = ['days', 'hours', 'minutes'] as const;

@@ -12,8 +12,8 @@ import {Icon} from '../../ui/icon.tsx';
 import {Text} from '../../ui/text.tsx';
 import {MIN_TOUCH_SIZE, spacing, type ColorName} from '../../ui/tokens.ts';
 import {Touchable} from '../../ui/touchable.tsx';
+import {useSave} from '../saved/use-save.ts';
 import {useLike} from './use-like.ts';
-import {useSave} from './use-save.ts';
 
 export function ReaderEngagementBar({note, onComment}: {note: PublicNote; onComment(): void}): ReactElement {
   const {t} = useTranslation('community');
@@ -46,8 +46,10 @@ export function ReaderEngagementBar({note, onComment}: {note: PublicNote; onComm
 
 export function OwnerEngagementBar({note}: {note: LocalNote}): ReactElement {
   const {t} = useTranslation(['community', 'note']);
-  const {likeCount, commentCount, saveCount} = note;
+  const {likeCount, commentCount} = note;
   const {isSaved, toggleSave} = useSave(note.id, null);
+  // The server's count includes the owner's save only after a sync.
+  const saveCount = Math.max(note.saveCount, Number(isSaved));
   return (
     <View style={styles.bar}>
       <View accessible role="group" aria-label={t('note:likeCount', {likeCount})} style={styles.item}>

@@ -23,7 +23,7 @@ export function TitleCell({note: {id, home, redFlags}}: {note: ComparedNote}): R
   return (
     <Touchable onPress={() => navigation.navigate('NoteDetail', {noteId: id})} style={styles.titleCell}>
       {redFlags.length > 0 && <Icon icon={Flag} size={12} color="danger" isFilled />}
-      <Text variant="label" numberOfLines={2} style={styles.text}>
+      <Text variant="label" color={redFlags.length > 0 ? 'danger' : 'text'} numberOfLines={2} style={styles.text}>
         {home.title}
       </Text>
     </Touchable>

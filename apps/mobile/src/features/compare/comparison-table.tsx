@@ -6,7 +6,7 @@ import {useLanguage} from '../../i18n/use-language.ts';
 import {Text} from '../../ui/text.tsx';
 import {createThemedStyles} from '../../ui/theme.ts';
 import {radius, spacing} from '../../ui/tokens.ts';
-import {CostAssumptions} from '../note-display/cost-assumptions.tsx';
+import {CostAssumptions} from '../costs/cost-assumptions.tsx';
 import {NotePhoto} from '../note-display/note-photo.tsx';
 import {CURRENCY_PREFIX, RedFlagCell, TitleCell, ValueCell} from './comparison-cells.tsx';
 import type {Comparison, ComparisonCell} from './use-comparison.ts';
@@ -34,7 +34,7 @@ export function ComparisonTable({notes, rows}: Comparison): ReactElement {
             </TableRow>
           )}
         </View>
-        <View>
+        <View style={styles.divider}>
           <TableRow labelWidth={labelWidth}>
             {notes.map((note) => (
               <TitleCell key={note.id} note={note} />
@@ -93,7 +93,13 @@ interface TableRowProps {
 function TableRow({label, labelWidth, children}: TableRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.row, labelWidth !== null && styles.inlineRow, label !== undefined && styles.bodyRow]}>
+    <View
+      style={[
+        styles.row,
+        labelWidth !== null && styles.inlineRow,
+        label !== undefined && [styles.bodyRow, styles.divider],
+      ]}
+    >
       <View style={{width: labelWidth ?? 'auto'}}>
         {label !== undefined && (
           <Text variant="caption" color="textSecondary">
@@ -119,7 +125,8 @@ const useStyles = createThemedStyles((colors) => ({
   content: {padding: spacing.sm},
   row: {backgroundColor: colors.surface},
   inlineRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  bodyRow: {paddingVertical: 6, borderTopWidth: 1, borderTopColor: colors.border},
+  bodyRow: {paddingVertical: 6},
+  divider: {borderBottomWidth: 1, borderBottomColor: colors.border},
   cells: {flexDirection: 'row', gap: spacing.xs},
   inlineCells: {flex: 1},
   cover: {flex: 1, height: 68, borderRadius: radius.control},

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {ImagePickerRequest, ImagePickerResult} from '../../platform/device-services.ts';
 import {usePlatform} from '../../platform/platform-context.ts';
-import {usePermissionExplanation} from './use-permission-explanation.ts';
+import {usePermissionExplanation} from '../dialogs/use-permission-explanation.ts';
 
 /** Returns a function that resolves with the picked files' URIs, or with none after telling the user why. */
 export function useImagePicker(): (request: ImagePickerRequest) => Promise<string[]> {

@@ -60,18 +60,20 @@ export function ExploreScreen(): ReactElement {
             onChangeText={setSearchText}
             style={styles.search}
           />
-          <SelectChip
-            title={t('note:fields.city')}
-            options={[allOption, ...CITIES.map(({name}) => ({value: name, label: formatCity(name, language)}))]}
-            value={city}
-            onChange={setCity}
-          />
-          <SelectChip
-            title={t('dealTypeFilter')}
-            options={[allOption, ...DEAL_TYPES.map((value) => ({value, label: t(`note:dealType.${value}`)}))]}
-            value={dealType}
-            onChange={setDealType}
-          />
+          <View style={styles.chips}>
+            <SelectChip
+              title={t('note:fields.city')}
+              options={[allOption, ...CITIES.map(({name}) => ({value: name, label: formatCity(name, language)}))]}
+              value={city}
+              onChange={setCity}
+            />
+            <SelectChip
+              title={t('dealTypeFilter')}
+              options={[allOption, ...DEAL_TYPES.map((value) => ({value, label: t(`note:dealType.${value}`)}))]}
+              value={dealType}
+              onChange={setDealType}
+            />
+          </View>
         </View>
       }
     >
@@ -94,5 +96,6 @@ export function ExploreScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   filters: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.sm},
   search: {flexGrow: 1, flexBasis: 160, minWidth: 0},
 });

@@ -51,7 +51,7 @@ export const FeedCard = memo(function FeedCard({listedNote}: {listedNote: Public
           </View>
           <View style={[styles.row, styles.priceRow]}>
             {note.price !== null && <PriceText price={note.price} dealType={note.dealType} />}
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" style={styles.facts}>
               {joinFacts([
                 note.price === null && t(`dealType.${note.dealType}`),
                 formatRegion(note, language),
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm},
   title: {flex: 1},
   priceRow: {flexWrap: 'wrap', justifyContent: 'space-between'},
+  facts: {flexShrink: 1},
   footer: {padding: spacing.xs, paddingLeft: spacing.md},
 });

@@ -12,10 +12,10 @@ import {OfflineBanner} from '../../ui/offline-banner.tsx';
 import {ScrollScreen} from '../../ui/scroll-screen.tsx';
 import {Text} from '../../ui/text.tsx';
 import {useAccount} from '../account/account-context.ts';
+import {Avatar} from '../account/avatar.tsx';
 import {CURSOR_PAGINATION} from '../community/cursor-pagination.ts';
 import {LoadMoreButton} from '../community/load-more-button.tsx';
 import {QueryPlaceholder} from '../community/query-placeholder.tsx';
-import {Avatar} from '../note-display/avatar.tsx';
 import {useBlock} from './use-block.ts';
 
 export function BlockedUsersScreen(): ReactElement {

@@ -1,8 +1,13 @@
+import {formatArea, joinFacts} from '@viewing-notes/domain/format/format-home';
+import {formatPrice} from '@viewing-notes/domain/format/format-price';
+import {readNumberFields} from '@viewing-notes/domain/notes/note-form-numbers';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {NoteListQuery} from '../../data/account.ts';
 import type {Draft} from '../../data/local-records.ts';
+import {useLanguage} from '../../i18n/use-language.ts';
 import {Badge} from '../../ui/badge.tsx';
 import {Button} from '../../ui/button.tsx';
 import {Card} from '../../ui/card.tsx';
@@ -11,15 +16,18 @@ import {Text} from '../../ui/text.tsx';
 import {MIN_TOUCH_SIZE, spacing} from '../../ui/tokens.ts';
 import {Touchable} from '../../ui/touchable.tsx';
 import {useLocalQuery} from '../account/account-context.ts';
-import {useDeleteConfirmation} from '../device/use-delete-confirmation.ts';
+import {useDeleteConfirmation} from '../dialogs/use-delete-confirmation.ts';
 import {useLocalWrite} from '../errors/use-local-write.ts';
 import {useRootNavigation} from '../navigation/routes.ts';
+import {isDraftMatching} from './note-list-query.ts';
 
 const COLLAPSED_DRAFT_COUNT = 3;
 
-export function DraftList(): ReactElement | null {
+export function DraftList({query}: {query: NoteListQuery}): ReactElement | null {
   const {t} = useTranslation('myNotes');
-  const drafts = useLocalQuery((account) => account.drafts.listDrafts());
+  const drafts = useLocalQuery((account) =>
+    account.drafts.listDrafts().filter((draft) => isDraftMatching(draft, query)),
+  );
   const [isExpanded, setIsExpanded] = useState(false);
   if (drafts.length === 0) {
     return null;
@@ -30,11 +38,11 @@ export function DraftList(): ReactElement | null {
       {visibleDrafts.map((draft) => (
         <DraftRow key={draft.noteId} draft={draft} />
       ))}
-      {visibleDrafts.length < drafts.length && (
+      {drafts.length > COLLAPSED_DRAFT_COUNT && (
         <Button
           variant="text"
-          label={t('drafts.showAll', {draftCount: drafts.length})}
-          onPress={() => setIsExpanded(true)}
+          label={isExpanded ? t('drafts.showFewer') : t('drafts.showAll', {draftCount: drafts.length})}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
     </View>
@@ -46,7 +54,13 @@ function DraftRow({draft: {noteId, values, origin}}: {draft: Draft}): ReactEleme
   const confirmDeletion = useDeleteConfirmation();
   const navigation = useRootNavigation();
   const runLocalWrite = useLocalWrite();
+  const language = useLanguage();
   const title = values.title.trim() || t('note:untitled');
+  const {price, areaPing} = readNumberFields(values, ['price', 'areaPing']);
+  const summary = joinFacts([
+    price !== null && formatPrice(price, values.dealType, language),
+    areaPing !== null && formatArea(areaPing, language),
+  ]);
 
   async function deleteDraft(): Promise<void> {
     if (await confirmDeletion(t('drafts.deleteTitle'), t('drafts.deleteMessage'))) {
@@ -63,7 +77,7 @@ function DraftRow({draft: {noteId, values, origin}}: {draft: Draft}): ReactEleme
             {title}
           </Text>
           <Text variant="caption" color={origin === 'editor' ? 'textSecondary' : 'danger'}>
-            {t(`drafts.origin.${origin}`)}
+            {origin === 'editor' && summary !== '' ? summary : t(`drafts.origin.${origin}`)}
           </Text>
         </View>
       </Touchable>

@@ -7,7 +7,7 @@ import {useLanguage} from '../../i18n/use-language.ts';
 import {Card} from '../../ui/card.tsx';
 import {createFact, FactList, omitUnknownFacts} from '../../ui/fact-list.tsx';
 import {useLocalQuery} from '../account/account-context.ts';
-import {CostAssumptions} from '../note-display/cost-assumptions.tsx';
+import {CostAssumptions} from '../costs/cost-assumptions.tsx';
 import {useHomeFacts} from './use-home-facts.ts';
 
 export function CostsCard({home}: {home: HomeDescription}): ReactElement | null {

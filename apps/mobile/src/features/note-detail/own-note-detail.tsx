@@ -13,7 +13,7 @@ import {useSyncOnFocus} from '../account/use-sync-on-focus.ts';
 import {useRefreshNote} from '../comments/comment-queries.ts';
 import {CommentsCard} from '../comments/comments-card.tsx';
 import {OwnerEngagementBar} from '../community/engagement-bar.tsx';
-import {useDeleteConfirmation} from '../device/use-delete-confirmation.ts';
+import {useDeleteConfirmation} from '../dialogs/use-delete-confirmation.ts';
 import {useLocalWrite} from '../errors/use-local-write.ts';
 import {HeaderActions} from '../navigation/header-actions.tsx';
 import {useRootNavigation} from '../navigation/routes.ts';

@@ -18,7 +18,7 @@ interface PhotoCarouselProps {
 }
 
 export function PhotoCarousel({noteId, photos}: PhotoCarouselProps): ReactElement | null {
-  const {t} = useTranslation(['noteDetail', 'note']);
+  const {t} = useTranslation('note');
   const navigation = useRootNavigation();
   const {width} = useWindowDimensions();
   const [scrolledIndex, setScrolledIndex] = useState(0);
@@ -38,7 +38,7 @@ export function PhotoCarousel({noteId, photos}: PhotoCarouselProps): ReactElemen
         onIndexChange={setScrolledIndex}
         renderPhoto={(photoId, index) => (
           <Touchable
-            aria-label={t('photos.position', {position: index + 1, photoCount: photos.length})}
+            aria-label={t('photoPosition', {position: index + 1, photoCount: photos.length})}
             onPress={() => navigation.navigate('PhotoViewer', {noteId, photoIds, initialIndex: index})}
             style={styles.page}
           >
@@ -47,9 +47,9 @@ export function PhotoCarousel({noteId, photos}: PhotoCarouselProps): ReactElemen
         )}
       />
       <View style={styles.badges}>
-        {isAdImage && <Badge label={t('note:ownerOnly')} />}
+        {isAdImage && <Badge label={t('ownerOnly')} />}
         {uploadState && (
-          <Badge tone={uploadState === 'failed' ? 'danger' : 'neutral'} label={t(`note:uploadState.${uploadState}`)} />
+          <Badge tone={uploadState === 'failed' ? 'danger' : 'neutral'} label={t(`uploadState.${uploadState}`)} />
         )}
         <Badge label={`${currentIndex + 1}/${photos.length}`} />
       </View>

@@ -9,12 +9,12 @@ import {ZoomView} from './zoom-view.tsx';
 
 export function PhotoViewerScreen({route, navigation}: ScreenProps<'PhotoViewer'>): ReactElement {
   const {noteId, photoIds, initialIndex} = route.params;
-  const {t} = useTranslation('noteDetail');
+  const {t} = useTranslation('note');
   const {width, height: windowHeight} = useWindowDimensions();
   const height = windowHeight - useHeaderHeight();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [isPagingBlocked, setIsPagingBlocked] = useState(false);
-  const title = t('photos.position', {position: currentIndex + 1, photoCount: photoIds.length});
+  const title = t('photoPosition', {position: currentIndex + 1, photoCount: photoIds.length});
 
   useLayoutEffect(() => navigation.setOptions({title}), [navigation, title]);
 

@@ -12,7 +12,6 @@ import {Badge} from '../../ui/badge.tsx';
 import {Card} from '../../ui/card.tsx';
 import {createFact, FactList} from '../../ui/fact-list.tsx';
 import {ListRow} from '../../ui/list-row.tsx';
-import {Text} from '../../ui/text.tsx';
 import {useOpenUrl} from '../device/use-open-url.ts';
 
 export function PrivateDetailsCard({content}: {content: NoteContent}): ReactElement | null {
@@ -31,9 +30,9 @@ export function PrivateDetailsCard({content}: {content: NoteContent}): ReactElem
             formatPrice(price, content.dealType, language),
           ),
           {label: t('note:fields.contactDetails'), value: contactDetails},
+          {label: t('note:fields.privateRemarks'), value: privateRemarks},
         ]}
       />
-      {privateRemarks !== null && <Text selectable>{privateRemarks}</Text>}
       {findPhoneNumbers(contactDetails ?? '').map((phoneNumber) => (
         <ListRow
           key={phoneNumber}

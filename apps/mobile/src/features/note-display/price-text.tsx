@@ -1,6 +1,7 @@
 import {formatPriceParts} from '@viewing-notes/domain/format/format-price';
 import type {DealType} from '@viewing-notes/domain/notes/note-enums';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {useLanguage} from '../../i18n/use-language.ts';
 import {Text} from '../../ui/text.tsx';
 
@@ -13,7 +14,7 @@ interface PriceTextProps {
 export function PriceText({price, dealType, variant = 'title'}: PriceTextProps): ReactElement {
   const {amount, unit} = formatPriceParts(price, dealType, useLanguage());
   return (
-    <Text variant={variant} color="price">
+    <Text variant={variant} color="price" style={styles.price}>
       {amount}
       <Text variant="callout" color="price">
         {unit}
@@ -21,3 +22,7 @@ export function PriceText({price, dealType, variant = 'title'}: PriceTextProps):
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  price: {flexShrink: 1},
+});

@@ -5,7 +5,7 @@ import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {useAccount} from '../account/account-context.ts';
-import {useDiscardConfirmation} from '../device/use-discard-confirmation.ts';
+import {useDiscardConfirmation} from '../dialogs/use-discard-confirmation.ts';
 import {useRootNavigation, type RootStackParams} from '../navigation/routes.ts';
 import {PublishSheet} from '../publishing/publish-sheet.tsx';
 import {EditorNotices, WriteFailureNotice} from './editor-notices.tsx';

@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import type {Account} from '../../data/account.ts';
 import {usePlatform} from '../../platform/platform-context.ts';
-import {useDiscardConfirmation} from '../device/use-discard-confirmation.ts';
+import {useDiscardConfirmation} from '../dialogs/use-discard-confirmation.ts';
 import {useLocalWrite} from '../errors/use-local-write.ts';
 import {useRootNavigation} from '../navigation/routes.ts';
 import type {EditorSession} from './editor-session.ts';

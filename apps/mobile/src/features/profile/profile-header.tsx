@@ -8,7 +8,7 @@ import {Text} from '../../ui/text.tsx';
 import {spacing} from '../../ui/tokens.ts';
 import {Touchable} from '../../ui/touchable.tsx';
 import {useLocalQuery} from '../account/account-context.ts';
-import {Avatar} from '../note-display/avatar.tsx';
+import {Avatar} from '../account/avatar.tsx';
 import {DisplayNameSheet} from '../publishing/display-name-sheet.tsx';
 import {AvatarSheet} from './avatar-sheet.tsx';
 

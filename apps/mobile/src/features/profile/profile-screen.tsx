@@ -16,12 +16,12 @@ import {ListRow} from '../../ui/list-row.tsx';
 import {SegmentedControl} from '../../ui/segmented-control.tsx';
 import {spacing} from '../../ui/tokens.ts';
 import {useLocalQuery} from '../account/account-context.ts';
+import {CostSettingsSheet} from '../costs/cost-settings-sheet.tsx';
 import {useOpenWebPage} from '../device/use-open-url.ts';
 import {useLocalWrite} from '../errors/use-local-write.ts';
 import {useExport} from '../export/use-export.ts';
 import {tabContentStyle, TabScreen} from '../home/tab-screen.tsx';
 import {useRootNavigation} from '../navigation/routes.ts';
-import {CostSettingsSheet} from './cost-settings-sheet.tsx';
 import {ProfileHeader} from './profile-header.tsx';
 import {useSignOut} from './use-sign-out.ts';
 

@@ -5,7 +5,7 @@ import {BottomSheet} from '../../ui/bottom-sheet.tsx';
 import {Button} from '../../ui/button.tsx';
 import {TextField} from '../../ui/text-field.tsx';
 import {useLocalQuery} from '../account/account-context.ts';
-import {useDiscardConfirmation} from '../device/use-discard-confirmation.ts';
+import {useDiscardConfirmation} from '../dialogs/use-discard-confirmation.ts';
 import {useLocalWrite} from '../errors/use-local-write.ts';
 import {useValidatedText} from '../errors/use-validated-text.ts';
 

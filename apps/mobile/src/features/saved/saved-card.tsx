@@ -12,10 +12,10 @@ import {FieldMessage} from '../../ui/text-field.tsx';
 import {Text} from '../../ui/text.tsx';
 import {spacing} from '../../ui/tokens.ts';
 import {useLocalQuery} from '../account/account-context.ts';
-import {useSave} from '../community/use-save.ts';
 import {MyNoteCard} from '../my-notes/my-note-card.tsx';
 import {NoteCard, type SelectableCardProps} from '../note-display/note-card.tsx';
 import {MemoPreview} from './memo-preview.tsx';
+import {useSave} from './use-save.ts';
 
 export const SavedCard = memo(function SavedCard(cardProps: SelectableCardProps): ReactElement | null {
   const {t} = useTranslation(['community', 'note']);

@@ -4,7 +4,6 @@ export const common = defineMessages({
   en: {
     appName: 'Viewing Notes',
     all: 'All',
-    back: 'Back',
     cancel: 'Cancel',
     clearFilters: 'Clear filters',
     clearSearch: 'Clear search',
@@ -48,7 +47,6 @@ export const common = defineMessages({
   'zh-TW': {
     appName: '看房筆記',
     all: '全部',
-    back: '返回',
     cancel: '取消',
     clearFilters: '清除篩選',
     clearSearch: '清除搜尋',

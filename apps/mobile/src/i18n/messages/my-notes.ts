@@ -12,6 +12,7 @@ export const myNotes = defineMessages({
       viewedOn: 'Viewing date',
     },
     empty: {title: 'No notes yet', message: 'A title and three scores are enough to start.'},
+    matchCount: 'Matching notes: {{noteCount}}',
     noMatches: 'No matching notes',
     syncFailure: {
       offline: 'Offline. Notes are saved on this phone and sync later.',
@@ -26,6 +27,7 @@ export const myNotes = defineMessages({
         deleted_elsewhere: 'Deleted on another device; your edits are kept here',
       },
       showAll: 'Show all {{draftCount}} drafts',
+      showFewer: 'Show fewer drafts',
       delete: 'Delete draft: {{title}}',
       deleteTitle: 'Delete this draft?',
       deleteMessage: "What you entered in it can't be recovered.",
@@ -35,7 +37,8 @@ export const myNotes = defineMessages({
     search: '搜尋標題、地址、心得',
     sortTitle: '排序',
     sort: {newest: '最新', price: '價格最低', score: '評分最高', pricePerPing: '單價最低', viewedOn: '看屋日期'},
-    empty: {title: '還沒有筆記', message: '只要標題和三項評分，就能記下一間。'},
+    empty: {title: '還沒有筆記', message: '只要標題和三項評分就能開始。'},
+    matchCount: '{{noteCount}} 則符合的筆記',
     noMatches: '沒有符合的筆記',
     syncFailure: {
       offline: '離線中。筆記會先存在手機，連線後自動同步。',
@@ -50,6 +53,7 @@ export const myNotes = defineMessages({
         deleted_elsewhere: '筆記已在其他裝置刪除，你的修改留在這裡',
       },
       showAll: '顯示全部 {{draftCount}} 份草稿',
+      showFewer: '收合草稿',
       delete: '刪除草稿：{{title}}',
       deleteTitle: '要刪除這份草稿嗎？',
       deleteMessage: '草稿的內容刪除後無法復原。',

@@ -9,10 +9,6 @@ export const noteDetail = defineMessages({
       title: 'Delete this note?',
       message: "Its photos, likes and comments are deleted too. This can't be undone.",
     },
-    photos: {
-      position: 'Photo {{position}} of {{photoCount}}',
-      uploadFailure: "Photo {{position}} wasn't uploaded. {{reason}}",
-    },
     details: {title: 'Home details', openMap: 'Open in Maps', complexNotes: 'Other notes on this complex'},
     privateDetails: {title: 'Private details', call: 'Call {{phoneNumber}}'},
     costs: {
@@ -59,10 +55,6 @@ export const noteDetail = defineMessages({
     viewedOn: '{{date}} 看屋',
     noStatus: '未設定',
     deletion: {title: '要刪除這則筆記嗎？', message: '照片、讚和留言也會一併刪除，且無法復原。'},
-    photos: {
-      position: '第 {{position}} 張照片，共 {{photoCount}} 張',
-      uploadFailure: '第 {{position}} 張照片上傳失敗：{{reason}}',
-    },
     details: {title: '物件資料', openMap: '在地圖中開啟', complexNotes: '這個社區的其他筆記'},
     privateDetails: {title: '私人資料', call: '撥打 {{phoneNumber}}'},
     costs: {

@@ -38,7 +38,7 @@ export const noteEditor = defineMessages({
     interiorAreaHint: 'Main building plus balconies and other ancillary areas',
     region: {
       label: 'City and district',
-      search: 'Search districts',
+      search: 'Search district',
       allCities: 'All cities',
       cityOnly: 'District unknown',
       noMatches: 'No district has this name',
@@ -70,7 +70,6 @@ export const noteEditor = defineMessages({
       add: 'Add photo',
       importAd: 'Import ad',
       pasteAd: 'Paste ad',
-      position: 'Photo {{position}} of {{photoCount}}',
       limit: 'A note holds up to {{max}} photos',
       cover: 'Cover',
       adImage: 'Ad image. Only you can see it',
@@ -78,7 +77,6 @@ export const noteEditor = defineMessages({
       moveEarlier: 'Move earlier',
       moveLater: 'Move later',
       remove: 'Remove photo',
-      uploadFailed: "Photo {{position}} wasn't uploaded. {{cause}}",
     },
     draft: {
       restored: {
@@ -147,7 +145,6 @@ export const noteEditor = defineMessages({
       add: '加入照片',
       importAd: '匯入廣告',
       pasteAd: '貼上廣告',
-      position: '第 {{position}} 張照片，共 {{photoCount}} 張',
       limit: '每則筆記最多 {{max}} 張照片',
       cover: '封面',
       adImage: '廣告圖片，只有你看得到',
@@ -155,7 +152,6 @@ export const noteEditor = defineMessages({
       moveEarlier: '往前移',
       moveLater: '往後移',
       remove: '移除照片',
-      uploadFailed: '第 {{position}} 張照片上傳失敗：{{cause}}',
     },
     draft: {
       restored: {

@@ -15,7 +15,7 @@ import {useLanguage} from '../../../i18n/use-language.ts';
 import {usePlatform} from '../../../platform/platform-context.ts';
 import {Button} from '../../../ui/button.tsx';
 import {FieldMessage} from '../../../ui/text-field.tsx';
-import {usePermissionExplanation} from '../../device/use-permission-explanation.ts';
+import {usePermissionExplanation} from '../../dialogs/use-permission-explanation.ts';
 import {useFormSelector} from '../form/use-note-field.ts';
 import {validateFields} from '../form/use-note-form.ts';
 import {useRegionAutofill} from '../form/use-region-autofill.ts';

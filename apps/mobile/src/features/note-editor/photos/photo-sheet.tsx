@@ -48,7 +48,10 @@ export function PhotoSheet({noteId, photo, references, onChange, onClose}: Photo
   }
 
   return (
-    <BottomSheet title={t('photos.position', {position: index + 1, photoCount: references.length})} onClose={onClose}>
+    <BottomSheet
+      title={t('note:photoPosition', {position: index + 1, photoCount: references.length})}
+      onClose={onClose}
+    >
       <View style={styles.preview}>
         <PhotoImage noteId={noteId} photoId={photo.id} size="full" contentFit="contain" />
       </View>
@@ -57,19 +60,23 @@ export function PhotoSheet({noteId, photo, references, onChange, onClose}: Photo
         {photo.isAdImage && <Badge icon={Lock} label={t('photos.adImage')} />}
       </View>
       <View>
-        <ListRow icon={ImageUp} label={t('photos.makeCover')} isDisabled={index === 0} onPress={makeCover} />
-        <ListRow
-          icon={ArrowLeft}
-          label={t('photos.moveEarlier')}
-          isDisabled={index === 0}
-          onPress={() => movePhoto(index - 1)}
-        />
-        <ListRow
-          icon={ArrowRight}
-          label={t('photos.moveLater')}
-          isDisabled={index === references.length - 1}
-          onPress={() => movePhoto(index + 1)}
-        />
+        {references.length > 1 && (
+          <>
+            <ListRow icon={ImageUp} label={t('photos.makeCover')} isDisabled={index === 0} onPress={makeCover} />
+            <ListRow
+              icon={ArrowLeft}
+              label={t('photos.moveEarlier')}
+              isDisabled={index === 0}
+              onPress={() => movePhoto(index - 1)}
+            />
+            <ListRow
+              icon={ArrowRight}
+              label={t('photos.moveLater')}
+              isDisabled={index === references.length - 1}
+              onPress={() => movePhoto(index + 1)}
+            />
+          </>
+        )}
         <ListRow icon={Trash} label={t('photos.remove')} isDestructive onPress={removePhoto} />
       </View>
     </BottomSheet>

@@ -27,7 +27,7 @@ export function PhotoThumbnail({noteId, photo, position, photoCount, onPress}: P
   const isCover = position === 1;
   return (
     <Touchable
-      aria-label={t('photos.position', {position, photoCount})}
+      aria-label={t('note:photoPosition', {position, photoCount})}
       aria-valuetext={joinFacts([
         isCover && t('photos.cover'),
         photo.isAdImage && t('photos.adImage'),

@@ -1,17 +1,15 @@
 import Camera from 'lucide-react-native/icons/camera';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {LocalPhoto} from '../../../data/local-records.ts';
-import {Banner} from '../../../ui/banner.tsx';
 import {ChipRow} from '../../../ui/chip.tsx';
 import {FieldMessage} from '../../../ui/text-field.tsx';
 import {Text} from '../../../ui/text.tsx';
 import {spacing} from '../../../ui/tokens.ts';
 import {useLocalQuery} from '../../account/account-context.ts';
-import {useLocalWrite} from '../../errors/use-local-write.ts';
+import {UploadFailureBanners} from '../../note-display/upload-failure-banners.tsx';
 import {useNoteField} from '../form/use-note-field.ts';
 import {ActionTile} from './action-tile.tsx';
 import {AdTiles} from './ad-tiles.tsx';
@@ -25,8 +23,7 @@ interface PhotosSectionProps {
 }
 
 export function PhotosSection({noteId, photoPicker: {activeSource, addPhotos}}: PhotosSectionProps): ReactElement {
-  const {t} = useTranslation(['noteEditor', 'common', 'errors']);
-  const runLocalWrite = useLocalWrite();
+  const {t} = useTranslation(['noteEditor', 'common']);
   const {value: references, setValue: setReferences, errorCode} = useNoteField('photos');
   const storedPhotos = useLocalQuery(({notes}) => notes.getNote(noteId)?.photos ?? []);
   const maxPhotoCount = useLocalQuery(({settings}) => settings.getRemoteConfig().max_photos);
@@ -36,7 +33,6 @@ export function PhotosSection({noteId, photoPicker: {activeSource, addPhotos}}: 
       storedPhotos.find(({id}) => id === reference.id) ?? {...reference, uploadState: 'pending', failureCode: null},
   );
   const selectedPhoto = photos.find(({id}) => id === selectedPhotoId);
-  const failedPhotos = photos.filter(({uploadState}) => uploadState === 'failed');
 
   return (
     <View style={styles.section}>
@@ -73,21 +69,7 @@ export function PhotosSection({noteId, photoPicker: {activeSource, addPhotos}}: 
         </ChipRow>
       )}
       <FieldMessage error={errorCode && t('photos.limit', {max: maxPhotoCount})} />
-      {failedPhotos.map((photo) => (
-        <Banner
-          key={photo.id}
-          icon={CircleAlert}
-          tone="danger"
-          message={t('photos.uploadFailed', {
-            position: photos.indexOf(photo) + 1,
-            cause: t([`errors:api.${photo.failureCode ?? 'internal_error'}`, 'errors:unexpected']),
-          })}
-          action={{
-            label: t('common:retry'),
-            onPress: () => runLocalWrite((account) => account.photos.retryUpload(noteId, photo.id)),
-          }}
-        />
-      ))}
+      <UploadFailureBanners noteId={noteId} photos={photos} />
       {selectedPhoto !== undefined && (
         <PhotoSheet
           noteId={noteId}

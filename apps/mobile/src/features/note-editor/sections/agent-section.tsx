@@ -7,7 +7,7 @@ import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {SegmentedControl} from '../../../ui/segmented-control.tsx';
-import {useDiscardConfirmation} from '../../device/use-discard-confirmation.ts';
+import {useDiscardConfirmation} from '../../dialogs/use-discard-confirmation.ts';
 import {FormTextField} from '../fields/form-text-field.tsx';
 import {StarField} from '../fields/star-field.tsx';
 import {useFormSelector, useNoteField} from '../form/use-note-field.ts';

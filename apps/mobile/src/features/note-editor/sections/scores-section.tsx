@@ -3,7 +3,7 @@ import type {NoteFormValues} from '@viewing-notes/domain/notes/note-form-values'
 import {calculateOverallScore, SCORE_FIELDS} from '@viewing-notes/domain/notes/scores';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Card} from '../../../ui/card.tsx';
 import {Text} from '../../../ui/text.tsx';
 import {spacing} from '../../../ui/tokens.ts';
@@ -20,9 +20,11 @@ export function ScoresSection(): ReactElement {
   );
   return (
     <Card title={t('sections.scores')} accessory={overallScoreText} style={styles.card}>
-      {SCORE_FIELDS.map((path) => (
-        <StarField key={path} path={path} label={t(`note:fields.${path}`)} />
-      ))}
+      <View>
+        {SCORE_FIELDS.map((path) => (
+          <StarField key={path} path={path} label={t(`note:fields.${path}`)} />
+        ))}
+      </View>
     </Card>
   );
 }
@@ -34,5 +36,5 @@ function selectOverallScore({scoreLayout, scoreBuild, scoreSurroundings}: NoteFo
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 0, paddingBottom: spacing.sm},
+  card: {gap: spacing.xs, paddingBottom: spacing.sm},
 });

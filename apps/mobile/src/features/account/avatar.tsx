@@ -6,7 +6,7 @@ import {Icon} from '../../ui/icon.tsx';
 import {Text} from '../../ui/text.tsx';
 import {createThemedStyles} from '../../ui/theme.ts';
 import {radius} from '../../ui/tokens.ts';
-import {useAccount} from '../account/account-context.ts';
+import {useAccount} from './account-context.ts';
 
 interface AvatarProps {
   displayName: string | null;

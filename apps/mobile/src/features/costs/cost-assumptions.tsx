@@ -7,7 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../ui/icon-button.tsx';
 import {Text} from '../../ui/text.tsx';
 import {useLocalQuery} from '../account/account-context.ts';
-import {CostSettingsSheet} from '../profile/cost-settings-sheet.tsx';
+import {CostSettingsSheet} from './cost-settings-sheet.tsx';
 
 /** The settings that the estimates of `homes` depend on, with a button that edits them. */
 export function CostAssumptions({homes}: {homes: readonly HomeDescription[]}): ReactElement | null {

@@ -8,6 +8,7 @@ import {selectRegions} from './detection/select-regions.ts';
 import {loadTextDetector} from './detection/text-detector.ts';
 import {openRgbImage, renderRgbImage, type RgbImage} from './image/rgb-image.ts';
 import {removeUncertainNumbers} from './recognition/correct-digits.ts';
+import {correctLabels} from './recognition/correct-labels.ts';
 import {joinCharacters} from './recognition/decode-frames.ts';
 import {countConfidentCharacters, findRotation} from './recognition/find-rotation.ts';
 import type {OutputLayer} from './recognition/output-layer.ts';
@@ -35,7 +36,7 @@ function isClearlyUpright(lines: RecognizedLine[]): boolean {
 }
 
 function buildTextLines(lines: RecognizedLine[], skew: PageSkew, roadNames: RoadNames): TextLine[] {
-  const readings = lines.map(({characters}) => removeUncertainNumbers(characters));
+  const readings = lines.map(({characters}) => correctLabels(removeUncertainNumbers(characters)));
   return correctAddresses(readings, roadNames)
     .map((characters, index) => ({
       text: joinCharacters(characters).replace(LINE_BORDER_PATTERN, ''),

@@ -18,8 +18,8 @@ const NUMBERED_ENDING = `${DIRECTION}?${ORDINAL}${DIRECTION}?[路街]${NOT_DIREC
 const PLAIN_ENDING = `${DIRECTION}?(?:大道|(?<!${NUMERAL})[路街])`;
 const NAMED_LANE_ENDING = `(?<!${NUMERAL}|[靜小暗死])巷${NOT_DIRECTIONS}`;
 const ENDING = `(?:園區|工業區?|山莊|新[村城]|站前|公園)?(?:${NUMBERED_ENDING}|${PLAIN_ENDING}|${NAMED_LANE_ENDING})`;
-// Side streets can be numbered after their road, as in 同源路三街.
-const SIDE_STREET = `(?:(?<=路)[一二三四五六七八九十]{1,2}街${NOT_DIRECTIONS})?`;
+// Side streets can be named after their road, as in 同源路三街, and a few others have 路 in their name, as in 官路缺街.
+const SIDE_STREET = `(?:(?<=路)(?:[一二三四五六七八九十]{1,2}|[中新橫缺])街${NOT_DIRECTIONS})?`;
 // The stem is short, so that a person's name or a number before the road cannot pass as a part of it.
 const STEM_CHARACTER = `(?:(?![號号樓之弄巷段路街的近靠鄰])${HAN})`;
 const STEM = `(?:${STEM_CHARACTER}[路街]頭?|${STEM_CHARACTER}{1,2}?|(?!${NUMERAL})${STEM_CHARACTER}{3}|路${STEM_CHARACTER})`;

@@ -27,6 +27,9 @@ const MAX_ADJACENT_VALUE_GAP = 5;
 const MAX_STACKED_VALUE_GAP = 2;
 const MAX_ROW_VALUE_GAP = 40;
 const GAP_TOLERANCE = 0.3;
+const PASTED_ROW_PITCH = 1.5;
+/** Blank lines add enough to separate two listings, but too little to separate a label from its value. */
+const PARAGRAPH_GAP = 0.4;
 
 /** A cell that matches the first pattern continues in a cell to its right that matches the second. */
 const ROW_CONTINUATIONS: readonly Continuation[] = [
@@ -72,25 +75,28 @@ function separatePairedValues(text: string): string {
 function createFragments(lines: readonly TextLine[]): Fragment[] {
   const fragments: Fragment[] = [];
   let remainingLength = MAX_AD_TEXT_LENGTH;
-  let rowIndex = 0;
+  let rowTop = 0;
+  let isAfterBlankLine = false;
   for (const {text, box, confidence = 1} of lines) {
     const lineText = text.slice(0, remainingLength);
     remainingLength -= lineText.length;
     if (confidence < MIN_CONFIDENCE || !/[^\s:：|]/.test(lineText)) {
+      isAfterBlankLine = true;
       continue;
     }
+    rowTop += PASTED_ROW_PITCH + (isAfterBlankLine ? PARAGRAPH_GAP : 0);
+    isAfterBlankLine = false;
     const cellTexts = box === undefined ? lineText.split('\t') : [lineText];
     cellTexts.forEach((cellText, columnIndex) => {
-      fragments.push({text: normalizeAdText(cellText), box: box ?? createGridBox(rowIndex, columnIndex)});
+      fragments.push({text: normalizeAdText(cellText), box: box ?? createGridBox(rowTop, columnIndex)});
     });
-    rowIndex++;
   }
   return fragments.filter(({text}) => text !== '');
 }
 
 /** Pasted text is laid out as a table of lines and tab stops, so that the rules for images apply to it too. */
-function createGridBox(rowIndex: number, columnIndex: number): TextBox {
-  return {left: 10 * columnIndex, top: 1.5 * rowIndex, width: 8, height: 1};
+function createGridBox(top: number, columnIndex: number): TextBox {
+  return {left: 10 * columnIndex, top, width: 8, height: 1};
 }
 
 /** Moves the column headers 房, 廳 and 衛 to the counts below them. After a count, such a cell is that count's unit. */

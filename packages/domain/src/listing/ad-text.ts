@@ -34,6 +34,12 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=(?<![\d,./])\d{1,3}), (?=\d{3}(?!\d))/g, ','],
   [/(?<=[^\d.]\d|\d\d) ?\. (?=\d{1,3} ?[坪年萬])/g, '.'],
   [/(?<=\d ?)[圷呯抨評秤枰]|(?<=\d\.\d{1,3})平(?![方米面車])/g, '坪'],
+  // Other misreadings of blurred print.
+  [/(?<!梧)棲(?=[層別高])|(?<=\d ?)棲|^棲$/g, '樓'],
+  [/(?<=\d ?|^)禺/g, '萬'],
+  [/(?<=屋齡: ?[\d.]{1,4} ?)坪/g, '年'],
+  [/(?<=(?<![\d/])\d{1,2}),(?=\d ?年)/g, '.'],
+  [/(?<=^\d{1,2})\.$/g, ''],
   // An area without a unit that ran into the next item, as in 28.153房 and 28.1510/15樓.
   [/(?<=\d\.\d{1,2})(?=[1-9]房)|(?<=\d\.\d\d)(?=[1-9]\d?(?:~\d{1,2})?[F樓]?\/\d)/g, ' '],
   // 廳 has so many strokes that small text loses it.
@@ -46,6 +52,10 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=\d) ?建坪(?![ :數約]{0,3}\d)/g, '坪(建坪)'],
   // Justified labels, such as 屋 齡 and 管 理 費.
   [/(?<=(?:^|[^\u3400-\u9FFF])(?<!\d ?)[\u3400-\u9FFF]) (?=[\u3400-\u9FFF](?:$|[^\u3400-\u9FFF]))/g, ''],
+  // Of all upper bounds, only one year tells the age.
+  [/(?<=屋齡[ :]{0,2}|^)[1一] ?年以?內(?![\u3400-\u9FFF])/g, '未滿1年'],
+  // 8年5月 is a period, whereas 85年5月 is a date of the ROC calendar.
+  [/(?<=(?:^|屋齡[ :約]{0,3})[1-4]?\d ?年 ?\d{1,2} ?)月(?! ?\d{1,2} ?日)/g, '個月'],
 ];
 
 /** Returns one line of an ad in lowercase Traditional Chinese, without numbers that never describe a home. */

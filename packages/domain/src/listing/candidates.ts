@@ -53,7 +53,7 @@ export function selectProminentMentions(mentions: readonly Mention[]): readonly 
 /** Tells whether a mention is an item of its own, rather than a part of a title or sentence. */
 export function isStandalone({textBefore, textAfter}: Mention): boolean {
   return (
-    /(?:^|[^\u3400-\u9FFF]|[約坪房廳衛室樓年家寓廈段路街巷])$/.test(textBefore) &&
+    /(?:^|[^\u3400-\u9FFF]|[約坪房廳衛室樓棟年家寓廈段路街巷])$/.test(textBefore) &&
     /^(?:$|[^\u3400-\u9FFF]|電梯|大樓|公寓|華廈|透天)/.test(textAfter)
   );
 }

@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy.js';
 import round from 'lodash/round.js';
 import {NOTE_RANGES} from '../notes/note-limits.ts';
 import {correctRoundingError} from '../text/numerals.ts';
@@ -26,12 +27,14 @@ const FLOOR_PLANS_PATTERN = /房[ (]{0,2}[\d.~-]{1,9} ?坪[ )、,|/]{1,4}[\d二�
 // A cell of only these characters lists facts, as in 整層住家|3房2廳|28坪|4f/5f, and is not a title.
 const FACT_LIST_PATTERN =
   /^(?:[^\u3400-\u9FFF]|[房廳衛坪樓層年約]|整層住家|獨立套房|分租套房|雅房|電梯大樓|公寓|頂層加蓋){1,60}$/;
+const TABLE_VALUE_PATTERN = /^約?\d+[.,]\d+ ?坪$/;
 const OTHER_UNIT_PATTERN = /^ ?(?:[%萬元年個房廳衛米f]|樓(?![層別高])|[/~-]\d)/;
 
 /** How strongly each label says that its value is the total. Areas of parts serve only when no total is shown. */
 const TOTAL_SCORES: Partial<Record<LabelRole, number | null>> = {
   totalArea: 20,
   area: 16,
+  sum: 11,
   usableArea: 9,
   interiorArea: 4,
   mainArea: 0,
@@ -62,15 +65,16 @@ export function findAreas(cells: readonly AdCell[]): Area[] {
 
 /** `isConfirmed` tells whether the price equals a stated price per ping times the area. */
 export function extractAreas(
+  cells: readonly AdCell[],
   areas: readonly Area[],
   isConfirmed: (areaPing: number) => boolean,
 ): Pick<ListingFields, 'areaPing' | 'interiorAreaPing' | 'parkingAreaPing'> {
-  const totalCandidates = areas.flatMap((area) => {
+  const totalCandidates = removeParts(areas, cells).flatMap((area) => {
     const score = scoreTotalArea(area);
     // The price per ping also restores a decimal point that the recognizer missed.
     const divisors = Number.isInteger(area.value) && area.value > 100 ? [1, 10, 100] : [1];
     const confirmedValue = divisors.map((divisor) => area.value / divisor).find(isConfirmed);
-    const bonus = confirmedValue === undefined ? 0 : SCORES.confirmed;
+    const bonus = confirmedValue === undefined || isInteriorPart(area) ? 0 : SCORES.confirmed;
     return score === null ? [] : [{value: confirmedValue ?? area.value, score: score + bonus}];
   });
   const areaPing = roundArea(selectBestValue(totalCandidates));
@@ -87,6 +91,23 @@ export function extractAreas(
   return {areaPing, interiorAreaPing, parkingAreaPing};
 }
 
+/** Removes the parts that would be taken for the total when a label or a value of a table is illegible. */
+function removeParts(areas: readonly Area[], cells: readonly AdCell[]): Area[] {
+  const largestTableValue = maxBy(areas.filter(isUnlabeledTableValue), 'value');
+  const isTotalIllegible = cells.some(({text, labels: [label]}) => label?.role === 'totalArea' && label.text === text);
+  return areas
+    .filter((area) => !isUnlabeledTableValue(area) || area === largestTableValue)
+    .filter((area) => !isTotalIllegible || !isInteriorPart(area));
+}
+
+function isInteriorPart({label}: Area): boolean {
+  return label?.role === 'mainArea' || label?.role === 'interiorArea';
+}
+
+function isUnlabeledTableValue({mention}: Area): boolean {
+  return TABLE_VALUE_PATTERN.test(mention.cell.text);
+}
+
 /** After a space, the name of a part starts the next item, as in 8坪 陽臺. */
 function findAreaLabel({label, trailingLabel, textAfter}: Mention): Label | undefined {
   const isNextItem = /^ [^(]/.test(textAfter) && trailingLabel?.role !== 'totalArea';
@@ -100,7 +121,7 @@ function isAreaWithoutUnit({label, text, textAfter}: Mention): boolean {
   if (label === undefined || !(label.role in TOTAL_SCORES) || OTHER_UNIT_PATTERN.test(textAfter)) {
     return false;
   }
-  return text.includes('.') || /坪|面積|權狀|area|size|ping/.test(label.text);
+  return text.includes('.') || /坪|面積|權狀|大小|area|size|ping/.test(label.text);
 }
 
 function scoreTotalArea({mention, label, value}: Area): number | null {

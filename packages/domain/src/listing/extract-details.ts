@@ -21,6 +21,9 @@ const AGE_PATTERN =
   /(未滿|不到)?(?<![\d.]|\d,)((?:\d{1,3}(?:\.\d{1,2})?|[一二兩三四五六七八九十]{1,3})(?![\d.])(?: ?年(?: ?\d{1,2} ?個月)?| ?個月)?)/g;
 const OTHER_PERIOD_PREFIX_PATTERN = /(?:民國|[押簽貸租滿近前繳]|\d ?年? ?[~-]|[\u3400-\u9FFF]:) ?約?$/;
 const OTHER_PERIOD_SUFFIX_PATTERN = /^ ?(?:[前內期]|以[上下內]|[~-] ?\d|\d{1,2} ?月)/;
+// Words beside an age without a label are other facts of the home, unlike those of 深耕在地 18年.
+const WORD_PATTERN = /(?!個月)[\u3400-\u9FFF]{2}/;
+const HOME_FACT_PATTERN = /\b\d ?房|\d ?[樓f萬]|[坪區路街齡]|民國|完[工成]|公寓|大樓|[華大]廈|透天|別墅|套房|住宅/;
 // Larger numbers without a label are years of the ROC calendar.
 const MAX_UNLABELED_AGE_YEARS = 65;
 
@@ -104,16 +107,15 @@ export function extractRentalType(cells: readonly AdCell[]): RentalType | null {
 
 /** In a rental ad, a short period without a label is the lease term or the deposit. */
 function isBareAge(mention: Mention, dealType: DealType | null): boolean {
-  const {text, textBefore, textAfter, phraseLabel} = mention;
+  const {cell, text, textBefore, textAfter, phraseLabel} = mention;
   const isOtherPeriod =
     phraseLabel?.role === 'duration' ||
     phraseLabel?.role === 'otherAmount' ||
     OTHER_PERIOD_PREFIX_PATTERN.test(textBefore) ||
     (dealType === 'rent' && /^[123] ?年|月/.test(text));
+  const isInFactList = isStandalone(mention) && (HOME_FACT_PATTERN.test(cell.text) || !WORD_PATTERN.test(cell.text));
   return (
-    /^\d/.test(text) &&
-    !isOtherPeriod &&
-    (isStandalone(mention) || text.includes('.') || /^新?成?屋(?!主)/.test(textAfter))
+    /^\d/.test(text) && !isOtherPeriod && (isInFactList || text.includes('.') || /^新?成?屋(?!主)/.test(textAfter))
   );
 }
 

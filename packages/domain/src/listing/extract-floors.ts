@@ -19,9 +19,9 @@ const COUNT = '(?:\\d{1,3}|[一二三四五六七八九十]{1,3})';
 const LEVEL = `(?:b|地下 ?)?${COUNT}`;
 const UNIT = '(?: ?(?:f(?![a-z])|[樓層]))';
 const NUMBER_START = '(?<![\\d.一二三四五六七八九十]|\\d,(?=\\d{3}))';
-const LEVEL_RANGE = `(${LEVEL})${UNIT}?(?:之\\d{1,2})?(?: ?[~\\-+至] ?${LEVEL}${UNIT}?)?`;
+const LEVEL_RANGE = `(${LEVEL})${UNIT}?(?: ?之 ?\\d{1,2})?(?: ?(?:[~\\-+至]|、(?=.{1,3}/)) ?${LEVEL}${UNIT}?)?`;
 const UNNUMBERED_LEVEL = '整棟|全棟?|頂[樓層]?加蓋?|頂樓|[高中低]樓層|--';
-const PAIR_SEPARATOR = ' ?/ ?| ?[/(,]? ?(?:總?共|總樓[層高]|總):? ?|(?<=f) ?\\((?=\\d{1,2}f\\))';
+const PAIR_SEPARATOR = ' ?/ ?| ?[/(,]? ?(?:總?共|總樓[層高]|總高?):? ?|(?<=[f樓]) ?\\((?=\\d{1,2}[f樓]\\))';
 const OTHER_UNIT = '[廳衛年人]|萬(?!華)|分(?!租)|房(?![型東屋])|坪(?!數)';
 // 6f/14f, 3~4/4樓, 六樓(共十四層), 整棟/4f. The groups are the first floor and the total.
 const FLOOR_PAIR_PATTERN = new RegExp(
@@ -40,12 +40,12 @@ const NUMBER_END_PATTERN = /^(?:$|[ ,|(;)/](?![米m坪年萬]))/;
 const ROOFTOP_PATTERN = /頂[樓層]?加蓋|頂加/g;
 
 export function extractFloors(cells: readonly AdCell[]): Floors {
-  const singleMentions = findMentions(cells, SINGLE_FLOOR_PATTERN).filter(isFloorNumber);
+  const singleMentions = findFloorMentions(cells, SINGLE_FLOOR_PATTERN).filter(isFloorNumber);
   const {floor, totalFloors} = selectBestValue(
-    findMentions(cells, FLOOR_PAIR_PATTERN).flatMap(createPairCandidate),
+    findFloorMentions(cells, FLOOR_PAIR_PATTERN).flatMap(createPairCandidate),
   ) ?? {
     floor: selectSingleFloor(singleMentions.filter((mention) => !isTotalFloors(mention))),
-    totalFloors: parseLevel(singleMentions.find(isTotalFloors)?.groups[0]),
+    totalFloors: selectTotalFloors(singleMentions.filter(isTotalFloors)),
   };
   const validTotal = isInRange(totalFloors, NOTE_RANGES.totalFloors) ? totalFloors : null;
   const isFloorValid = isInRange(floor, NOTE_RANGES.floor) && floor !== 0 && floor <= (validTotal ?? Infinity);
@@ -63,6 +63,17 @@ export function extractIsRooftopAddition(cells: readonly AdCell[]): boolean | nu
       return {value: !isDenied, score: /^ ?\//.test(textAfter) ? 1 : 0};
     });
   return selectBestValue(candidates);
+}
+
+/** Skips the count of basement floors, and the floor of a past transaction, as in 9F成交1,850萬. */
+function findFloorMentions(cells: readonly AdCell[], pattern: RegExp): Mention[] {
+  return findMentions(cells, pattern).filter(({text, label, textBefore, textAfter}) => {
+    const isBasementCount =
+      label?.role === 'basementFloors' || (text.startsWith('地下') && /^[ /、,;]*地上/.test(textAfter));
+    const isTransaction =
+      /成交[價:\d/ ]*$/.test(textBefore) || /^ ?[\u3400-\u9FFF]{0,2}成交[價約: ]*\d/.test(textAfter);
+    return !isBasementCount && !isTransaction;
+  });
 }
 
 /** Without a unit or a label, a pair such as 1/8 is a page counter, a date or a score, unless it follows the area. */
@@ -85,6 +96,12 @@ function isTotalFloors({label, textBefore, textAfter}: Mention): boolean {
   return (
     label?.role === 'totalFloors' || /(?:共|整棟) ?$/.test(textBefore) || /^(?:公寓|華廈)的.{1,2}樓/.test(textAfter)
   );
+}
+
+/** 總樓層 outranks 建物樓層, which some sheets use for the home's own floor. */
+function selectTotalFloors(mentions: readonly Mention[]): number | null {
+  const mention = mentions.find(({label}) => label?.text.startsWith('總')) ?? mentions[0];
+  return parseLevel(mention?.groups[0]);
 }
 
 /** Floors without a label count only when the most prominent ones agree. */

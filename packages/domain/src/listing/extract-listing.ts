@@ -72,6 +72,7 @@ function extractHome(
   const costs = amounts.filter((amount) => amount !== bestPrice?.amount);
   const dealType = bestPrice?.dealType ?? wordingDealType;
   const areaFields = extractAreas(
+    cells,
     areas,
     (areaPing) => bestPrice !== null && isConsistentWithUnitPrice(bestPrice.value, areaPing, unitPrices),
   );

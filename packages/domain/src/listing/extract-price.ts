@@ -45,18 +45,19 @@ const SCORES = {
   doubtfulLabel: -2,
 };
 const LARGE_TEXT_SIZE = 1.25;
+const MIN_HEADLINE_SIZE_RATIO = 1.6;
 const MIN_REDUCED_PRICE_RATIO = 0.7;
 const MAX_SMALL_SHARE = 0.25;
 /** How far apart an earlier and a current price can be, in characters within a cell and in text heights otherwise. */
 const MAX_PRICE_CHANGE_DISTANCES = {cell: 24, row: 5, column: 2};
 
 // A number without a unit has its cell to itself, apart from an icon, a separator or another price.
-const BARE_PRICE_PREFIX_PATTERN = /^[^\w\u3400-\u9FFF]{0,3}$|[萬|] ?$|\d00 ?[~-] ?$|,\d{3} $/;
-const BARE_PRICE_SUFFIX_PATTERN = /^\D?$|^ ?[(|]|^ [\d,.]{1,6}(?: ?萬|$)/;
+const BARE_PRICE_PREFIX_PATTERN = /^[^\w\u3400-\u9FFF]{0,3}$|[萬|] ?$|\d00 ?[~-] ?$|[\u3400-\u9FFF] ?- ?$|,\d{3} $/;
+const BARE_PRICE_SUFFIX_PATTERN = /^\D?$|^ ?[(|]|^ ?- ?[\u3400-\u9FFF]|^ [\d,.]{1,6}(?: ?萬|$)/;
 
 /** Lists the amounts that can be the price, in reading order. */
 export function listPriceCandidates(amounts: readonly Amount[], evidence: PriceEvidence): PriceCandidate[] {
-  const prices = amounts.flatMap((amount) => {
+  const prices = removePriceWithoutParking(amounts).flatMap((amount) => {
     const price = interpretAmount(amount, evidence);
     const isPlausible = price !== null && isInRange(price.value, PLAUSIBLE_PRICES[price.dealType]);
     return isPlausible && !isRangeOfHomes(amount, price.dealType) ? [{...price, amount}] : [];
@@ -96,7 +97,10 @@ export function selectPrice(
   if (best === undefined) {
     return null;
   }
-  return candidates.find((candidate) => candidate.value < best.value && isPriceChange(best, candidate)) ?? best;
+  const reducedPrice = candidates.find(
+    (candidate) => candidate.value < best.value && isPriceChange(best, candidate) && !isStruckThrough(candidate, best),
+  );
+  return reducedPrice ?? best;
 }
 
 /** An earlier and a current price are close in value and stand together. */
@@ -115,6 +119,25 @@ export function isPriceChange(first: PriceCandidate, second: PriceCandidate): bo
   }
   const layout = isSameRow(firstMention.cell.box, secondMention.cell.box) ? 'row' : 'column';
   return measureGap(firstMention.cell.box, secondMention.cell.box) <= MAX_PRICE_CHANGE_DISTANCES[layout];
+}
+
+/** A tiny unlabeled price beside the headline is the earlier one, even if its strikethrough made it read as lower. */
+function isStruckThrough(price: PriceCandidate, headline: PriceCandidate): boolean {
+  const isUnlabeled = !/[\u3400-\u9FFF]/.test(price.amount.mention.textBefore);
+  return isUnlabeled && getTextSize(headline) >= MIN_HEADLINE_SIZE_RATIO * getTextSize(price);
+}
+
+/** A sheet can itemize its total as 房屋價格 plus 車位價格. */
+function removePriceWithoutParking(amounts: readonly Amount[]): readonly Amount[] {
+  const homePrice = amounts.find(({mention}) => /^房[屋價]/.test(mention.label?.text ?? ''));
+  const parkingPrice = amounts.find(({role, mention}) => role === 'parking' && mention.label?.text.includes('價'));
+  if (homePrice === undefined || parkingPrice === undefined || parkingPrice.value === 0) {
+    return amounts;
+  }
+  const hasTotal = amounts.some(
+    ({role, value}) => role !== 'earlierPrice' && value === homePrice.value + parkingPrice.value,
+  );
+  return hasTotal ? amounts.filter((amount) => amount !== homePrice) : amounts;
 }
 
 /** Sale ads often mention a rent or a monthly payment, whereas rental ads seldom mention millions. */
@@ -152,7 +175,9 @@ function interpretAmount(amount: Amount, evidence: PriceEvidence): Price | null 
   if (!amount.hasMultiplier && !amount.hasCurrency && !isPriceRole(role) && !isBarePrice(amount, evidence)) {
     return null;
   }
-  if (value >= (role === 'salePrice' ? PLAUSIBLE_PRICES.buy.min : MIN_UNLABELED_SALE_PRICE)) {
+  // The $ of $68萬 can be a misread 8.
+  const isCertainSalePrice = role === 'salePrice' && !amount.mention.text.startsWith('$');
+  if (value >= (isCertainSalePrice ? PLAUSIBLE_PRICES.buy.min : MIN_UNLABELED_SALE_PRICE)) {
     return {dealType: 'buy', value};
   }
   if (isMultiplierMissing(amount, evidence)) {

@@ -157,3 +157,7 @@ describe('buildFullAddress', () => {
     expect(buildFullAddress({address: null, city: null, district: null})).toBeNull();
   });
 });
+
+test.each(['官路缺街', '民權路橫街', '南溝路中街'])('keeps the whole name of %s', (road) => {
+  expect(parseAddress(`${road}12號`).road).toBe(road);
+});

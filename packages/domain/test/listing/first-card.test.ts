@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {extractListing} from '../../src/listing/extract-listing.ts';
+import {extractListing, extractListingFromText} from '../../src/listing/extract-listing.ts';
 import {createLines} from '../support/create-lines.ts';
 
 /** Stacks the rows of each card, with a higher gap between cards. */
@@ -68,4 +68,10 @@ test('ignores the search filters above a list', () => {
   const lines = createList(['位置 不限 中正區', '樓層 不限 1樓'], ['8坪', '18,000元/月']);
 
   expect(extractListing(lines)).toMatchObject({price: 18_000, district: null, floor: null});
+});
+
+test('ends the first pasted listing at the blank line before the next title', () => {
+  const text = '近捷運兩房\n三重區重新路四段\n18,000元/月\n\n採光三房 5樓\n三重區三和路二段\n23,000元/月';
+
+  expect(extractListingFromText(text)).toMatchObject({price: 18_000, floor: null});
 });

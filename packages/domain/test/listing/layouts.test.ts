@@ -168,3 +168,9 @@ test('does not take the amount beside 實價登錄 for a reduced price', () => {
 test('reads the price below the link 實價登錄', () => {
   expect(extractListing(createLines(['實價登錄', 0, 0], ['1,420萬', 0, 30])).price).toBe(14_200_000);
 });
+
+test('ignores a tiny struck-through price that was misread as the lower one', () => {
+  const lines = createLines(['1108萬', 0, 20, 16], ['1,150萬', 56, 0, 40]);
+
+  expect(extractListing(lines).price).toBe(11_500_000);
+});

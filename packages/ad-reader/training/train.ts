@@ -1,10 +1,8 @@
 // Usage: npm run ad:train. Trains the Traditional Chinese output layer and overwrites the files in model/.
 import chunk from 'lodash/chunk.js';
 import range from 'lodash/range.js';
-import {once} from 'node:events';
+import {fork} from 'node:child_process';
 import {writeFile} from 'node:fs/promises';
-import {Worker} from 'node:worker_threads';
-import sharp from 'sharp';
 import {CLASSES_URL, PARAMETERS_URL} from '../src/recognition/output-layer.ts';
 import {CLASS_TEXTS} from './character-set.ts';
 import type {Sample} from './extract-samples.ts';
@@ -14,14 +12,15 @@ import {createSeededRandom} from './seeded-random.ts';
 import {readStockOutputLayer} from './stock-output-layer.ts';
 
 const SHARD_COUNT = 24;
-const WORKER_COUNT = 2;
+const PROCESS_COUNT = 2;
 
-async function extractSamplesInWorker(seed: number): Promise<Sample[]> {
-  const [samples] = await once(
-    new Worker(new URL('extract-worker.ts', import.meta.url), {workerData: seed}),
-    'message',
-  );
-  return samples;
+/** Extraction in two worker threads crashes in native code, so each shard gets a process. */
+function extractSamplesInChild(seed: number): Promise<Sample[]> {
+  return new Promise((resolve, reject) => {
+    fork(new URL('extract-child.ts', import.meta.url), [String(seed)], {serialization: 'advanced'})
+      .once('message', resolve)
+      .once('close', (exitCode) => reject(new Error(`Shard ${seed} ended with exitCode ${exitCode} and no samples`)));
+  });
 }
 
 const missingFamilies = findMissingFamilies(TRAINING_FAMILIES);
@@ -30,10 +29,9 @@ if (missingFamilies.length > 0) {
   process.exit(1);
 }
 
-sharp.concurrency(1);
 const shards: Sample[][] = [];
-for (const seeds of chunk(range(1, SHARD_COUNT + 1), WORKER_COUNT)) {
-  shards.push(...(await Promise.all(seeds.map(extractSamplesInWorker))));
+for (const seeds of chunk(range(1, SHARD_COUNT + 1), PROCESS_COUNT)) {
+  shards.push(...(await Promise.all(seeds.map(extractSamplesInChild))));
   console.log(`Extracted shard ${shards.length} of ${SHARD_COUNT}`);
 }
 

@@ -22,7 +22,7 @@ export function TitleCell({note: {id, home, redFlags}}: {note: ComparedNote}): R
   const navigation = useRootNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('NoteDetail', {noteId: id})} style={styles.titleCell}>
-      {redFlags.length > 0 && <Icon icon={Flag} size={12} color="danger" isFilled />}
+      {redFlags.length > 0 && <Icon icon={Flag} size={10} color="danger" isFilled />}
       <Text variant="label" color={redFlags.length > 0 ? 'danger' : 'text'} numberOfLines={2} style={styles.text}>
         {home.title}
       </Text>
@@ -100,7 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    gap: 1,
   },
   cell: {flex: 1, minHeight: 36, justifyContent: 'center', paddingVertical: 2, borderRadius: spacing.sm},
   bestCell: {backgroundColor: colors.primarySoft},

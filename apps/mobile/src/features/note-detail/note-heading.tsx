@@ -1,3 +1,4 @@
+import {formatShortDate} from '@viewing-notes/domain/format/format-date';
 import type {HomeDescription} from '@viewing-notes/domain/notes/note-content';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -8,7 +9,7 @@ import {usePricePerPingText} from '../note-display/use-price-per-ping-text.ts';
 import {useHomeFacts} from './use-home-facts.ts';
 
 export function NoteHeading({home, accessory}: {home: HomeDescription; accessory?: ReactNode}): ReactElement {
-  const {summary} = useHomeFacts(home);
+  const {summary} = useHomeFacts(home, formatShortDate);
   const pricePerPingText = usePricePerPingText(home);
   return (
     <View>

@@ -22,7 +22,7 @@ interface HomeFacts {
 }
 
 /** The home's known facts as text, for Note detail and for sharing. */
-export function useHomeFacts(home: HomeDescription): HomeFacts {
+export function useHomeFacts(home: HomeDescription, formatViewingDate = formatDate): HomeFacts {
   const {t} = useTranslation(['note', 'noteDetail']);
   const language = useLanguage();
   const {buildingAgeYears} = home;
@@ -36,7 +36,7 @@ export function useHomeFacts(home: HomeDescription): HomeFacts {
     formatFloors(home, language),
     home.isRooftopAddition === true && t('fields.isRooftopAddition'),
     buildingAgeYears !== null && t('noteDetail:buildingAge', {buildingAgeYears}),
-    home.viewedOn !== null && t('noteDetail:viewedOn', {date: formatDate(home.viewedOn)}),
+    home.viewedOn !== null && t('noteDetail:viewedOn', {date: formatViewingDate(home.viewedOn)}),
   ]);
   const details = [
     createFact(t('fields.complexName'), home.complexName, String),

@@ -23,7 +23,7 @@ export const compileValidator: FastifySchemaCompiler<z.ZodType> =
  * Compiles a serializer that writes only the fields that `schema` declares, which makes each response schema an
  * allowlist. Value constraints are dropped, so that stored data stays readable after an input rule is tightened.
  */
-export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({schema}) => {
+export function buildAllowlistSerializer(schema: z.ZodType): (value: unknown) => string {
   const jsonSchema = z.toJSONSchema(schema, {
     // This target writes `nullable`. The others write `anyOf`, which the serializer resolves by validating each value.
     target: 'openapi-3.0',
@@ -38,7 +38,9 @@ export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({schema}
     },
   });
   return buildSerializer(jsonSchema as Schema);
-};
+}
+
+export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({schema}) => buildAllowlistSerializer(schema);
 
 /** The `response` of a route that answers 204. */
 export const NO_CONTENT_RESPONSE = {204: z.null().describe('No content')};

@@ -1,5 +1,4 @@
 import type {FeedQuery, FeedSort} from '@viewing-notes/domain/api/feed';
-import type {PublicNote} from '@viewing-notes/domain/api/notes';
 import {DEFAULT_PAGE_SIZE} from '@viewing-notes/domain/api/pagination';
 import type {DistrictKey} from '@viewing-notes/domain/geography/districts';
 import type {DealType} from '@viewing-notes/domain/notes/note-enums';
@@ -31,8 +30,9 @@ interface QueryShape {
   hasCursor: boolean;
 }
 
-interface FeedRow {
-  note: PublicNote;
+export interface FeedRow {
+  /** A PublicNote as JSON text. */
+  noteJson: string;
 }
 
 const SORT_COLUMNS = {latest: 'notes.publishedAt', popular: 'notes.popularity'} as const;
@@ -107,7 +107,7 @@ function buildFeedQuery(
   return database
     .selectFrom(shape.hasDistricts ? mergedKeys.as('page') : matchingKeys.as('page'))
     .innerJoin('notes', 'notes.id', 'page.id')
-    .select(buildPublicNoteJson(viewerId).as('note'))
+    .select(({cast}) => cast<string>(buildPublicNoteJson(viewerId), 'text').as('noteJson'))
     .orderBy('page.sortKey', 'desc')
     .orderBy('page.id', 'desc');
 }

@@ -15,8 +15,8 @@ export function suggestTitle(fields: ListingFields, language: Language): string 
 
 function formatChineseTitle({district, bedroomCount, areaPing, dealType}: ListingFields, street: string): string {
   const area = areaPing === null ? '' : `${areaPing}坪`;
-  const title = `${district ?? ''}${street} ${bedroomCount ? `${bedroomCount}房` : area}`.trim();
-  return title || (dealType === 'buy' ? '待售物件' : '出租物件');
+  const subject = `${district ?? ''}${street}` || (dealType === 'buy' ? '待售物件' : '出租物件');
+  return `${subject} ${bedroomCount ? `${bedroomCount}房` : area}`.trim();
 }
 
 function formatEnglishTitle({district, bedroomCount, areaPing, dealType}: ListingFields, street: string): string {

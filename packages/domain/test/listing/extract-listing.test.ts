@@ -148,6 +148,7 @@ test.each([
   ],
   ['永和區 9坪', '永和區 9坪', '9-ping home in Yonghe District'],
   ['2,980萬', '待售物件', 'Home for sale'],
+  ['1,288萬 1房1廳', '待售物件 1房', '1-bedroom home for sale'],
 ])('suggests titles without a house number for %s', (text, chineseTitle, englishTitle) => {
   const fields = extractListingFromText(text);
 

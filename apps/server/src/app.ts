@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import createFastify from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import {createDatabase} from './database/connection.ts';
@@ -10,6 +9,7 @@ import {registerJsonParser} from './http/json-body.ts';
 import {registerOpenApi} from './http/openapi.ts';
 import {registerRateLimits} from './http/rate-limits.ts';
 import {compileSerializer, compileValidator} from './http/schema-compilers.ts';
+import {registerSecurityHeaders} from './http/security-headers.ts';
 import {createImageDecoder} from './images/image-decoder.ts';
 import {JOB_DEFINITIONS} from './jobs/job-definitions.ts';
 import {createJobQueue} from './jobs/job-queue.ts';
@@ -100,7 +100,7 @@ async function registerRoutes(app: App, services: Services): Promise<void> {
   registerJsonParser(app);
   app.decorateRequest('userId', '');
   registerErrorHandlers(app, services.errorReporter);
-  await app.register(helmet);
+  registerSecurityHeaders(app);
   if (services.isRateLimitEnabled) {
     await registerRateLimits(app);
   }

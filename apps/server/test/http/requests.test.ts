@@ -33,6 +33,15 @@ test.for(['PUT', 'DELETE'])('accepts a %s that has a JSON content type and needs
   expect((await sendRawRequest(method, `/v1/notes/${note.id}/like`)).status).toBe(200);
 });
 
+test.for(['/v1/feed', '/privacy', '/missing'])('sends the security headers with GET %s', async (path) => {
+  const {headers} = await owner.request('GET', path);
+
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 test('answers an oversized JSON body with 413', async () => {
   expect(await owner.request('PATCH', '/v1/me', {displayName: 'a'.repeat(140_000)})).toMatchObject(
     describeError(413, 'payload_too_large'),

@@ -14,11 +14,16 @@ export function registerFeedRoutes(app: App, {database}: Services): void {
   app.get(
     '/v1/feed',
     {schema: {summary: 'List public notes', querystring: feedQuerySchema, response: {200: feedPageSchema}}},
-    async ({userId, query}, reply: FastifyReply) => {
+    async ({userId, query}, reply) => {
       const rows = await listFeedRows(database, userId, query);
-      return reply.type('application/json; charset=utf-8').send(serializePage(rows, query));
+      return sendJsonBytes(reply, serializePage(rows, query));
     },
   );
+}
+
+/** Fastify sends a Buffer as it is, without the route's serializer. */
+function sendJsonBytes(reply: FastifyReply, jsonBytes: Buffer): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(jsonBytes);
 }
 
 export function listFeedRows(database: Database, viewerId: string, query: FeedQuery): Promise<FeedRow[]> {

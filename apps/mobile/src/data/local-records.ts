@@ -27,6 +27,8 @@ export interface LocalNote extends EngagementCounts {
   visibility: Visibility;
   /** True from a switch to private until the server acknowledges it. */
   isStillPublic: boolean;
+  /** False until the server has acknowledged the note's creation. */
+  isOnServer: boolean;
   /** True while the note has outbox entries to send, photo uploads included. */
   isPending: boolean;
   rejection: Rejection | null;

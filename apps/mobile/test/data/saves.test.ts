@@ -4,6 +4,7 @@ import {
   delayRequest,
   DELETE_SAVE,
   dropResponse,
+  GET_CHANGES,
   holdResponse,
   interceptOnce,
   PUT_SAVE,
@@ -95,6 +96,50 @@ describe('a new save', () => {
     await phone.waitUntilIdle();
 
     expect(await reader.listSaves()).toMatchObject([{memo: 'Ask about parking'}]);
+  });
+});
+
+describe.each([
+  {action: 'addSave', wasSaved: false, expectedCount: 2},
+  {action: 'removeSave', wasSaved: true, expectedCount: 1},
+])("the owner's $action on a note that a reader has saved", ({action, wasSaved, expectedCount}) => {
+  async function startWithOwnNote() {
+    const {phone, owner} = await startPhone();
+    const {id: noteId} = await owner.createPublicNote();
+    await (await signInOtherUser()).saveNote(noteId);
+    if (wasSaved) {
+      await owner.saveNote(noteId);
+    }
+    await phone.syncFully();
+    return {phone, noteId};
+  }
+
+  test('is counted offline', async () => {
+    const {phone, noteId} = await startWithOwnNote();
+    phone.network.setOnline(false);
+
+    phone.account.saves[action](noteId, null);
+
+    expect(phone.getNote(noteId).saveCount).toBe(expectedCount);
+  });
+
+  test('is counted once between its acknowledgement and the pull', async () => {
+    const {phone, noteId} = await startWithOwnNote();
+    dropResponse(phone.network, GET_CHANGES);
+
+    phone.account.saves[action](noteId, null);
+    await phone.waitUntilIdle();
+
+    expect(phone.getNote(noteId).saveCount).toBe(expectedCount);
+  });
+
+  test('is counted once after the pull', async () => {
+    const {phone, noteId} = await startWithOwnNote();
+
+    phone.account.saves[action](noteId, null);
+    await phone.waitUntilIdle();
+
+    expect(phone.getNote(noteId).saveCount).toBe(expectedCount);
   });
 });
 

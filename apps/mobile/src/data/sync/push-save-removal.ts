@@ -3,6 +3,7 @@ import type {AccountContext} from '../account-context.ts';
 import {ApiError} from '../api/api-errors.ts';
 import type {OutboxEntry} from '../outbox/outbox-entry.ts';
 import {deleteEntry} from '../outbox/outbox-rows.ts';
+import {getPendingSaveCountChange, updateOwnSaveCount} from '../saves/own-save-count.ts';
 import {applySave} from './pull-changes.ts';
 import {returnRefusal} from './rejection.ts';
 
@@ -30,6 +31,8 @@ export async function pushSaveRemoval(
     deleteEntry(database, entry.id);
     if (conflict) {
       applySave(database, entry.recordId, saveConflictSchema.parse(conflict.body).save);
+    } else {
+      updateOwnSaveCount(database, entry.recordId, (saveCount) => saveCount + getPendingSaveCountChange([entry]));
     }
   });
 }

@@ -6,6 +6,7 @@ import {createId} from '../create-id.ts';
 import type {Database} from '../database/database.ts';
 import type {OutboxEntry} from '../outbox/outbox-entry.ts';
 import {deleteEntry, getEntry, updateEntry} from '../outbox/outbox-rows.ts';
+import {updateOwnSaveCount} from '../saves/own-save-count.ts';
 import {deleteSaveRow, readSave, writeSave} from '../saves/save-rows.ts';
 import {isMissingRecord, returnRefusal, toRejection} from './rejection.ts';
 
@@ -58,6 +59,7 @@ function rebaseSave(
     updateEntry(database, {...entry, data});
   }
   writeSave(database, {...serverSave, memo});
+  updateOwnSaveCount(database, save.noteId, (saveCount) => serverSave.note?.saveCount ?? saveCount);
 }
 
 function rejectSave(database: Database, entry: SaveEntry, save: Save, error: ApiError): void {

@@ -15,6 +15,10 @@ import {MIN_TOUCH_SIZE, radius, spacing, typography} from './tokens.ts';
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   unit?: string;
+  /** A button beside the first line, which is the only one that iOS is certain to keep above the keyboard. */
+  action?: ReactElement;
+  /** Fixed, because iOS scrolls to a field only when the keyboard appears, so a growing one would extend under it. */
+  multilineHeight?: number;
   /** Displayed under the input unless there is an error. */
   hint?: string;
   error?: string;
@@ -23,7 +27,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const {label, unit, hint, error, style, onFocus, onBlur, ...inputProps} = props;
+  const {label, unit, action, multilineHeight = 144, hint, error, style, onFocus, onBlur, ...inputProps} = props;
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -47,13 +51,14 @@ export function TextField(props: TextFieldProps): ReactElement {
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline === true && styles.multilineInput]}
+          style={[styles.input, inputProps.multiline === true && [styles.multilineInput, {height: multilineHeight}]]}
         />
         {unit !== undefined && (
           <Text variant="callout" color="textSecondary" style={styles.unit}>
             {unit}
           </Text>
         )}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
       <FieldMessage hint={hint} error={error} />
     </View>
@@ -103,7 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
     fontSize: typography.body.fontSize,
     color: colors.text,
   },
-  // iOS scrolls to a field only when the keyboard appears, so a growing field would extend under it.
-  multilineInput: {height: 144, paddingTop: spacing.md, textAlignVertical: 'top'},
+  multilineInput: {paddingTop: spacing.md, textAlignVertical: 'top'},
   unit: {paddingEnd: spacing.md},
+  action: {alignSelf: 'flex-start', paddingEnd: spacing.xs},
 }));

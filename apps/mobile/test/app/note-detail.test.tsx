@@ -164,10 +164,10 @@ describe('visibility', () => {
     services.network.setOnline(false);
 
     await pressButton('Visibility: Public');
-    expect(screen.getByText('Still public until you are back online')).toBeOnTheScreen();
+    expect(screen.getByText('Still public until this change syncs')).toBeOnTheScreen();
     services.network.setOnline(true);
 
-    await waitFor(() => expect(screen.queryByText('Still public until you are back online')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Still public until this change syncs')).toBeNull());
   });
 
   test('tells the owner that a moderator has hidden the note', async () => {

@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {createId} from '../../data/create-id.ts';
 import {useIsOnline} from '../../platform/platform-context.ts';
 import {Button} from '../../ui/button.tsx';
@@ -10,7 +9,11 @@ import {DisplayNameSheet} from '../publishing/display-name-sheet.tsx';
 import {useCommentDraft} from './comment-draft.tsx';
 import {usePostComment} from './comment-queries.ts';
 
-export function CommentComposer({noteId, inputRef}: {noteId: string; inputRef?: TextFieldProps['ref']}): ReactElement {
+const INPUT_HEIGHT = 88;
+
+export type CommentInputProps = Pick<TextFieldProps, 'ref' | 'autoFocus'>;
+
+export function CommentComposer({noteId, inputProps}: {noteId: string; inputProps: CommentInputProps}): ReactElement {
   const {t} = useTranslation(['community', 'common']);
   const {settings} = useAccount();
   const isOnline = useIsOnline();
@@ -38,19 +41,21 @@ export function CommentComposer({noteId, inputRef}: {noteId: string; inputRef?: 
     <>
       <TextField
         {...fieldProps}
-        ref={inputRef}
+        {...inputProps}
         label={t('comments.write')}
         hint={isOnline ? visibilityHint : t('common:offline')}
         readOnly={post.isPending}
         multiline
-      />
-      <Button
-        variant="secondary"
-        label={t('comments.send')}
-        isDisabled={!isOnline}
-        isBusy={post.isPending}
-        onPress={sendComment}
-        style={styles.sendButton}
+        multilineHeight={INPUT_HEIGHT}
+        action={
+          <Button
+            variant="text"
+            label={t('comments.send')}
+            isDisabled={!isOnline}
+            isBusy={post.isPending}
+            onPress={sendComment}
+          />
+        }
       />
       {isConfirmingName && (
         <DisplayNameSheet
@@ -62,7 +67,3 @@ export function CommentComposer({noteId, inputRef}: {noteId: string; inputRef?: 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  sendButton: {alignSelf: 'flex-end'},
-});

@@ -8,17 +8,23 @@ import {
 } from '@tanstack/react-query';
 import type {Comment} from '@viewing-notes/domain/api/comments';
 import type {Page} from '@viewing-notes/domain/api/pagination';
+import {useEffect} from 'react';
 import {useAccount} from '../account/account-context.ts';
-import {CURSOR_PAGINATION, reloadFirstPage} from '../community/cursor-pagination.ts';
+import {CURSOR_PAGINATION, discardLaterPages, reloadFirstPage} from '../community/cursor-pagination.ts';
 import {getPublicNoteKey, isNotFoundError} from '../community/public-note-cache.ts';
 import {useErrorToast} from '../errors/use-error-toast.ts';
+
+type CommentPages = InfiniteData<Page<Comment>>;
 
 function getCommentsKey(noteId: string): string[] {
   return ['comments', noteId];
 }
 
-export function useComments(noteId: string): UseInfiniteQueryResult<InfiniteData<Page<Comment>>> {
+export function useComments(noteId: string): UseInfiniteQueryResult<CommentPages> {
   const {api} = useAccount();
+  const queryClient = useQueryClient();
+  // The next visit would otherwise mount every cached page at once, and request each of them again.
+  useEffect(() => () => discardLaterPages(queryClient, getCommentsKey(noteId)), [noteId, queryClient]);
   return useInfiniteQuery({
     queryKey: getCommentsKey(noteId),
     queryFn: ({pageParam}) => api.fetchComments(noteId, pageParam),
@@ -58,11 +64,20 @@ export function usePostComment(noteId: string): UseMutationResult<Comment, unkno
 export function useDeleteComment(noteId: string): UseMutationResult<void, unknown, string> {
   const {api} = useAccount();
   const queryClient = useQueryClient();
-  const queryKeys = [getCommentsKey(noteId), getPublicNoteKey(noteId)];
+  const queryKey = getCommentsKey(noteId);
   return useMutation({
     mutationFn: (commentId) => api.deleteComment(noteId, commentId),
-    // All loaded pages are refetched, which keeps the scroll position.
-    onSuccess: () => Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({queryKey}))),
+    onSuccess: async (_response, commentId) => {
+      queryClient.setQueryData<CommentPages>(queryKey, (data) => data && omitComment(data, commentId));
+      // A running fetch may have read the comment before its deletion, so it restarts.
+      void queryClient.refetchQueries({queryKey, fetchStatus: 'fetching'});
+      await queryClient.invalidateQueries({queryKey: getPublicNoteKey(noteId)});
+    },
     onError: useErrorToast(),
   });
+}
+
+function omitComment(data: CommentPages, commentId: string): CommentPages {
+  const pages = data.pages.map((page) => ({...page, items: page.items.filter(({id}) => id !== commentId)}));
+  return {...data, pages};
 }

@@ -4,32 +4,31 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../ui/button.tsx';
 import {Card} from '../../ui/card.tsx';
 import {LoadingState} from '../../ui/loading-state.tsx';
-import type {TextFieldProps} from '../../ui/text-field.tsx';
 import {Text} from '../../ui/text.tsx';
 import {useAccount, useLocalQuery} from '../account/account-context.ts';
 import {LoadMoreButton} from '../community/load-more-button.tsx';
-import {CommentComposer} from './comment-composer.tsx';
+import {CommentComposer, type CommentInputProps} from './comment-composer.tsx';
 import {useComments} from './comment-queries.ts';
 import {CommentRow} from './comment-row.tsx';
 
 interface CommentsCardProps {
   noteId: string;
   isNoteOwner: boolean;
-  inputRef?: TextFieldProps['ref'];
+  inputProps: CommentInputProps;
 }
 
-export function CommentsCard({noteId, isNoteOwner, inputRef}: CommentsCardProps): ReactElement {
+export function CommentsCard({noteId, isNoteOwner, inputProps}: CommentsCardProps): ReactElement {
   const {t} = useTranslation('community');
   const query = useComments(noteId);
   const comments = query.data?.pages.flatMap((page) => page.items);
   useUnreadComments(noteId, comments?.[0]?.id, query.refetch);
   return (
     <Card title={t('comments.title')}>
-      <CommentComposer noteId={noteId} inputRef={inputRef} />
+      <CommentComposer noteId={noteId} inputProps={inputProps} />
       {comments?.map((comment) => (
         <CommentRow key={comment.id} comment={comment} isNoteOwner={isNoteOwner} />
       ))}
-      {comments?.length === 0 && <Text color="textSecondary">{t('comments.empty')}</Text>}
+      {comments?.length === 0 && !query.hasNextPage && <Text color="textSecondary">{t('comments.empty')}</Text>}
       {query.isLoading && <LoadingState />}
       {query.isLoadingError && <Button variant="text" label={t('comments.retry')} onPress={query.refetch} />}
       <LoadMoreButton query={query} />

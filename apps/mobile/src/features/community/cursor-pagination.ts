@@ -7,11 +7,15 @@ export const CURSOR_PAGINATION = {
   getNextPageParam: (page: Page<unknown>): string | null => page.nextCursor,
 };
 
-/** Restarts a list with one request. A plain refetch requests every loaded page in sequence. */
-export function reloadFirstPage(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+export function discardLaterPages(queryClient: QueryClient, queryKey: QueryKey): void {
   queryClient.setQueryData<InfiniteData<unknown>>(
     queryKey,
     (data) => data && {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)},
   );
+}
+
+/** Restarts a list with one request. A plain refetch requests every loaded page in sequence. */
+export function reloadFirstPage(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  discardLaterPages(queryClient, queryKey);
   return queryClient.invalidateQueries({queryKey, exact: true});
 }

@@ -44,20 +44,16 @@ export function ReaderEngagementBar({note, onComment}: {note: PublicNote; onComm
   );
 }
 
-export function OwnerEngagementBar({note}: {note: LocalNote}): ReactElement {
+export function OwnerEngagementBar({note, onComment}: {note: LocalNote; onComment(): void}): ReactElement {
   const {t} = useTranslation(['community', 'note']);
-  const {likeCount, commentCount} = note;
+  const {likeCount, commentCount, saveCount} = note;
   const {isSaved, toggleSave} = useSave(note.id, null);
-  // The server's count includes the owner's save only after a sync.
-  const saveCount = Math.max(note.saveCount, Number(isSaved));
   return (
     <View style={styles.bar}>
       <View accessible role="group" aria-label={t('note:likeCount', {likeCount})} style={styles.item}>
         <IconCount icon={Heart} count={likeCount} />
       </View>
-      <View accessible role="group" aria-label={t('note:commentCount', {commentCount})} style={styles.item}>
-        <IconCount icon={MessageCircle} count={commentCount} />
-      </View>
+      <CountButton icon={MessageCircle} label={t('comment')} count={commentCount} onPress={onComment} />
       <CountButton icon={Bookmark} label={t('save')} count={saveCount} isSelected={isSaved} onPress={toggleSave} />
     </View>
   );

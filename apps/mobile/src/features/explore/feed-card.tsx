@@ -71,7 +71,7 @@ export const FeedCard = memo(function FeedCard({listedNote}: {listedNote: Public
         {ownNote === null ? (
           <ReaderEngagementBar note={note} onComment={openNote} />
         ) : (
-          <OwnerEngagementBar note={ownNote} />
+          <OwnerEngagementBar note={ownNote} onComment={openNote} />
         )}
       </View>
     </Card>

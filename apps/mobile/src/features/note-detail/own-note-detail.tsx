@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {LocalNote} from '../../data/local-records.ts';
@@ -27,6 +27,7 @@ import {StatusSelector, VisibilityToggle} from './owner-controls.tsx';
 import {PhotoCarousel} from './photo-carousel.tsx';
 import {PrivateDetailsCard} from './private-details-card.tsx';
 import {SavedMemo} from './saved-memo.tsx';
+import {useOwnerComments} from './use-owner-comments.ts';
 import {useShareNote} from './use-share-note.ts';
 
 export function OwnNoteDetail({note}: {note: LocalNote}): ReactElement {
@@ -37,14 +38,8 @@ export function OwnNoteDetail({note}: {note: LocalNote}): ReactElement {
   const confirmDeletion = useDeleteConfirmation();
   const shareNote = useShareNote(content);
   const refreshNote = useRefreshNote(noteId);
+  const {showsComments, commentInputProps, startComment} = useOwnerComments(note);
   useSyncOnFocus();
-
-  // A pending note may not exist on the server yet. Once shown, the section stays, so that typed text is kept.
-  const isPublic = note.visibility === 'public';
-  const [showsComments, setShowsComments] = useState(false);
-  if (!showsComments && (note.commentCount > 0 || (isPublic && !note.isPending))) {
-    setShowsComments(true);
-  }
 
   async function deleteNote(): Promise<void> {
     if (
@@ -75,14 +70,14 @@ export function OwnNoteDetail({note}: {note: LocalNote}): ReactElement {
         </View>
         <View style={styles.row}>
           <StatusSelector note={note} />
-          <OwnerEngagementBar note={note} />
+          <OwnerEngagementBar note={note} onComment={startComment} />
         </View>
       </View>
       <SavedMemo noteId={noteId} />
-      <HomeSections noteId={noteId} home={content} isPublic={isPublic} />
+      <HomeSections noteId={noteId} home={content} isPublic={note.visibility === 'public'} />
       <ChecklistCard content={content} />
       <PrivateDetailsCard content={content} />
-      {showsComments && <CommentsCard noteId={noteId} isNoteOwner />}
+      {showsComments && <CommentsCard noteId={noteId} isNoteOwner inputProps={commentInputProps} />}
       <Button variant="danger" icon={Trash} label={t('common:delete')} onPress={deleteNote} />
     </ScrollScreen>
   );

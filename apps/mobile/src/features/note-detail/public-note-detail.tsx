@@ -42,7 +42,7 @@ export function PublicNoteDetail({note}: {note: PublicNote}): ReactElement {
       </View>
       <SavedMemo noteId={note.id} />
       <HomeSections noteId={note.id} home={note} isPublic />
-      <CommentsCard noteId={note.id} isNoteOwner={false} inputRef={commentInputRef} />
+      <CommentsCard noteId={note.id} isNoteOwner={false} inputProps={{ref: commentInputRef}} />
       {isReporting && (
         <ReportSheet
           target={{targetType: 'note', targetId: note.id}}

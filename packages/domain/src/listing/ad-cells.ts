@@ -39,11 +39,16 @@ const ROW_CONTINUATIONS: readonly Continuation[] = [
   [/\d ?[房廳]$/, /^\d ?(?:[廳衛]|$)/],
   [/^[總售單租坪屋樓格地車權建]$/, /^[價金數齡層別高局址位狀坪](?![\u3400-\u9FFF])/],
 ];
-/** The same for the cell below: a line can wrap before a unit, between two floors and inside a district's name. */
+/** The same for the cell below: a line can wrap inside a price, between two floors and anywhere in an address. */
 const LINE_WRAPS: readonly Continuation[] = [
   [/\d$/, /^(?:萬元?|元|坪)(?![\u3400-\u9FFF])/],
   [/\d ?[f樓] ?\/$/, /^\d{1,2} ?[f樓]/],
-  [/[\u3400-\u9FFF]$/, /^[^東西南北中]?區-/],
+  [/\d ?[f樓]$/, /^\/ ?\d{1,2} ?[f樓]/],
+  [/(?<![\d,])\d{1,3},$/, /^\d{3} ?[元萬]/],
+  [/[\u3400-\u9FFF]$/, /^[^東西南北中]區-|^區(?![域段])/],
+  [/區$/, /^-[\u3400-\u9FFF]{2,5}[路街道]/],
+  [/區-[^\d路街道巷 ,|/]{1,4}$/, /^[\u3400-\u9FFF]{0,3}[路街]/],
+  [/[路街道][一二三四五六七八九]?$/, /^[一二三四五六七八九]?段/],
 ];
 // Two labels can share a cell, followed by both values: 建坪/地坪 45.2坪/20.1坪.
 const FIRST_OF_TWO_LABELS_PATTERN = /^[\u3400-\u9FFF]{2,4}\/$/;

@@ -17,8 +17,10 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // Emoji, arrows, bullets and Markdown emphasis.
   [/[\uD800-\uDFFF\u2190-\u21FF\u2500-\u27BF\u2B00-\u2BFF*_]/g, ' '],
   [/[−–—‐]/g, '-'],
+  [/[-=]>/g, ' '],
   [/[〜∼]/g, '~'],
-  [/[丨·・•‧](?!\d{1,2}坪)|(?<!\d)[丨·・•‧]/g, '|'],
+  // A middle dot separates items, unless it is the decimal point of an area.
+  [/[丨·・•‧](?!\d{1,2}坪)|(?<=\D|^|[\d,]\d{3})[丨·・•‧]/g, '|'],
   [/[·・•‧]/g, '.'],
   [/\s+/g, ' '],
   // The host of a link tells the deal type; its path holds only IDs.
@@ -31,7 +33,7 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // Letters that a recognizer confuses with digits, and spaces that it inserts in numbers.
   [/(?<=\d[\d,.Oo]{0,8})[Oo](?![a-np-z]{2})/g, '0'],
   [/(?<=\d[,.]?)[lI](?=[\d,.坪萬F樓])|(?<![A-Za-z])[lI](?=\d{0,2},\d{3}|F\/)|(?<=\bB|\/)[lI](?=\d?[F/樓])/g, '1'],
-  [/(?<=(?<![\d,./])\d{1,3}), (?=\d{3}(?!\d))/g, ','],
+  [/(?<=(?<![\d,./])\d{1,3}),[ ,](?=\d{3}(?!\d))/g, ','],
   [/(?<=[^\d.]\d|\d\d) ?\. (?=\d{1,3} ?[坪年萬])/g, '.'],
   [/(?<=\d ?)[圷呯抨評秤枰]|(?<=\d\.\d{1,3})平(?![方米面車])/g, '坪'],
   // Other misreadings of blurred print.
@@ -48,12 +50,18 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/頂(?:[^樓層]加蓋|[樓層]加[^蓋](?=\/))/g, '頂層加蓋'],
   // A basement written as 樓層 -1.
   [/(?<=樓[層別][ :]{1,2})-(?=[1-5])/g, 'B'],
+  // A middle dot or an ellipsis before a number is no decimal point.
+  [/(?<=[F\u3400-\u9FFF])\.{1,6}(?=\d)/g, ' '],
+  // An underline fills the space between a name and its floor, and is read as a dot.
+  [/(?<=(?![天墅厝樓層共])[A-Za-z\u3400-\u9FFF]\d{0,4})\.(?=\d{1,2}F)/g, ' '],
+  // 一 has so little ink that a space is read before it.
+  [/(?<=[\u3400-\u9FFF]) (?=一[路街段])/g, ''],
   // 建坪 also serves as a unit.
   [/(?<=\d) ?建坪(?![ :數約]{0,3}\d)/g, '坪(建坪)'],
   // Justified labels, such as 屋 齡 and 管 理 費.
   [/(?<=(?:^|[^\u3400-\u9FFF])(?<!\d ?)[\u3400-\u9FFF]) (?=[\u3400-\u9FFF](?:$|[^\u3400-\u9FFF]))/g, ''],
   // Of all upper bounds, only one year tells the age.
-  [/(?<=屋齡[ :]{0,2}|^)[1一] ?年以?內(?![\u3400-\u9FFF])/g, '未滿1年'],
+  [/(?<=屋齡[ :]{0,2}|^)[1一] ?年以?內(?![\u3400-\u9FFF])|(?<=屋齡[ :約]{0,3})半年/g, '未滿1年'],
   // 8年5月 is a period, whereas 85年5月 is a date of the ROC calendar.
   [/(?<=(?:^|屋齡[ :約]{0,3})[1-4]?\d ?年 ?\d{1,2} ?)月(?! ?\d{1,2} ?日)/g, '個月'],
 ];

@@ -1,7 +1,7 @@
 import {TEN_THOUSAND} from '../text/numerals.ts';
 import {parseAmount} from '../text/parse-number.ts';
 import type {AdCell} from './ad-cells.ts';
-import {findMentions, getParsedValue, type Mention} from './candidates.ts';
+import {findMentions, getParsedValue, isBound, type Mention} from './candidates.ts';
 import {COST_ROLES, type LabelRole} from './labels.ts';
 
 /** A number that may be an amount of money. */
@@ -20,23 +20,27 @@ export interface Amount {
 const DIGITS = '\\d{1,11}(?:[,.]\\d{1,4}){0,3}';
 // After digits, 萬 can also start a name such as 萬華 or 萬大路.
 const WAN = '萬(?!華(?!廈)|[芳隆里丹巒榮坪]|[\\u3400-\\u9FFF][路街])';
-const ARABIC_NUMERAL =
-  `${DIGITS}(?: ?億(?: ?${DIGITS} ?萬)?| ?${WAN}(?:(?<=(?<![\\d,.])\\d{1,2}萬)(?:\\d千|\\d{4}|\\d)(?![\\d,.房坪樓年f]))?|` +
-  '[千kw](?![a-z]))?';
+const NUMERAL_END = '(?![\\d,.]|[房坪樓年分人f])';
+// The smaller terms after the multiplier of a rent, as in 1萬2千5, 1萬8,500 and 1w5.
+const RENT_REMAINDER = `(?:(?<=(?<![\\d,.])\\d{1,2}[萬w])(?:\\d千(?:\\d百?)?|\\d,?\\d{3}|\\d)${NUMERAL_END})?`;
+const THOUSANDS = `千(?:\\d百萬?|\\d${NUMERAL_END}|萬)?`;
+const ARABIC_NUMERAL = `${DIGITS}(?: ?億(?: ?${DIGITS} ?萬)?|(?: ?${WAN}|w(?![a-z]))${RENT_REMAINDER}|${THOUSANDS}|k(?![a-z]))?`;
 const CHINESE_NUMERAL = '[一二兩三四五六七八九十]{1,3}[萬千][零一二兩三四五六七八九十百千萬]{0,7}(?![房廳])';
 // nt$21,500元/月. The groups are the currency prefix, the numeral, the currency suffix and the monthly suffix.
 const AMOUNT_PATTERN = new RegExp(
   `((?:ntd?|twd)[ .]?\\$? ?|\\$ ?)?(?<!\\d[,.]?)(${ARABIC_NUMERAL}|${CHINESE_NUMERAL})( ?[元塊])?` +
-    '( ?(?:/|(?<=元)[1l|]?) ?(?:月(?![租付繳])|mo)| ?每月(?! ?[:\\d\\u3400-\\u9FFF]))?',
+    '( ?(?:/|(?<=元)[1l|]?) ?(?:月(?![租付繳])|mo|m\\b)| ?每月(?! ?[:\\d\\u3400-\\u9FFF]))?',
   'g',
 );
 
 // What follows a number that is not money, as in 1,500公尺.
 const OTHER_UNIT_PATTERN =
-  /^ ?(?:[%年號巷弄戶層筆件次人米吋]|坪(?!數)|樓(?![層別高])|m2|公[尺里分]|平方|分鐘|以[下內上]|\/ ?(?:度|年|季|天|日|晚|人|半年|學期))/;
-// What follows money that is not a price, as in 750萬以下, 5元/度 and 200萬裝潢.
+  /^ ?(?:[%年號巷弄戶層筆件次人米吋]|坪(?!數)|樓(?![層別高])|m2|公[尺里分]|平方|分鐘|\/ ?(?:度|年|季|天|日|晚|人|半年|學期))/;
+// What follows money that is not a price, as in 5元/度 and 200萬裝潢.
 const OTHER_PURPOSE_PATTERN =
-  /^ ?(?:以[下內上]|\/ ?(?:度|年|季|天|日|晚|半年|學期))|^(?:精?裝[潢修]|人|次|瀏覽|禮|液晶| ?電視)/;
+  /^ ?\/ ?(?:度|年|季|天|日|晚|半年|學期)|^(?:精?裝[潢修]|整[理修]|翻[新修]|有找|人|次|瀏覽|禮|液晶| ?電視)/;
+// A presale slogan states the down payment, as in 168萬入主.
+const DOWN_PAYMENT_PATTERN = /^[12]\d\d ?萬(?:入主|交屋|成家)/;
 const PER_PING_PATTERN = /^ ?\/ ?(?:坪(?!數)|m2|p)|^ ?每坪(?![ :約單價]{0,4}\d)|^[1l|一]?坪(?!數)/;
 const RANGE_START_PATTERN = /^ ?[~\-至到] ?\$?\d[\d,.]{0,9}(?:\d{3}|,\d{3}| ?[萬k])/;
 const RANGE_END_PATTERN = /\d ?[萬元k]? ?[~\-至到] ?$/;
@@ -60,7 +64,9 @@ function parseAmountMention(mention: Mention): Amount | null {
   const isMonthly = monthlySuffix !== undefined || /每月[ :約]{0,3}$/.test(textBefore);
   const hasOwnMultiplier = /[萬億千kw]/.test(numeral);
   const hasUnit = hasCurrency || hasOwnMultiplier || monthlySuffix !== undefined;
-  if ((hasUnit ? OTHER_PURPOSE_PATTERN : OTHER_UNIT_PATTERN).test(textAfter) || RANGE_START_PATTERN.test(textAfter)) {
+  const isOtherNumber = (hasUnit ? OTHER_PURPOSE_PATTERN : OTHER_UNIT_PATTERN).test(textAfter);
+  const isDownPayment = DOWN_PAYMENT_PATTERN.test(mention.text + textAfter);
+  if (isOtherNumber || isDownPayment || isBound(mention) || RANGE_START_PATTERN.test(textAfter)) {
     return null;
   }
 

@@ -27,7 +27,8 @@ export interface Candidate<Value> {
 }
 
 const CONTEXT_LENGTH = 12;
-const PHRASE_GAP_PATTERN = /^[^\d ,|、;。!()]{0,8} ?$/;
+// Words or the start of a range can stand between a label and the number that it applies to.
+const PHRASE_GAP_PATTERN = /^[^\d ,|、;。!()]{0,8} ?$|^\$?[\d,.]{1,7} ?[萬元k]? ?[~\-至到] ?$/;
 
 /** Finds every match of a global `pattern`, in reading order. */
 export function findMentions(cells: readonly AdCell[], pattern: RegExp): Mention[] {
@@ -53,9 +54,14 @@ export function selectProminentMentions(mentions: readonly Mention[]): readonly 
 /** Tells whether a mention is an item of its own, rather than a part of a title or sentence. */
 export function isStandalone({textBefore, textAfter}: Mention): boolean {
   return (
-    /(?:^|[^\u3400-\u9FFF]|[約坪房廳衛室樓棟年家寓廈段路街巷])$/.test(textBefore) &&
-    /^(?:$|[^\u3400-\u9FFF]|電梯|大樓|公寓|華廈|透天)/.test(textAfter)
+    /(?:^|[^\u3400-\u9FFF]|[約坪房廳衛室樓棟年家寓廈段路街巷萬])$/.test(textBefore) &&
+    /^(?:$|[^\u3400-\u9FFF]|電梯|大樓|公寓|華廈|透天|已?降|[元萬](?![\u3400-\u9FFF]))/.test(textAfter)
   );
+}
+
+/** Tells whether a number is the limit of a search or a budget, as in 750萬以下 and 屋齡≤20年. */
+export function isBound({textBefore, textAfter}: Mention): boolean {
+  return /(?:[≤≥≦≧]|[<>]=|[\u3400-\u9FFF] ?<) ?$/.test(textBefore) || /^ ?以[上下內]/.test(textAfter);
 }
 
 export function getParsedValue(parsed: ParsedNumber): number | null {

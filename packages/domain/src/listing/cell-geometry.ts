@@ -44,6 +44,11 @@ export function sortInReadingOrder<Cell extends {box: TextBox}>(cells: readonly 
   return rows.flatMap((row) => row.cells.sort((first, second) => first.box.left - second.box.left));
 }
 
+/** Lists the cells that are close to `cells[index]` in reading order, including that cell. */
+export function listNearbyCells<Cell>(cells: readonly Cell[], index: number): Cell[] {
+  return cells.slice(Math.max(0, index - NEIGHBOR_WINDOW_SIZE), index + NEIGHBOR_WINDOW_SIZE);
+}
+
 /** Finds the nearest cell with text in one direction from `cells[index]`, at most `maxGap` text heights away. */
 export function findNeighbor<Cell extends {text: string; box: TextBox}>(
   cells: readonly Cell[],
@@ -57,7 +62,7 @@ export function findNeighbor<Cell extends {text: string; box: TextBox}>(
   }
   let nearestCell: Cell | undefined;
   let nearestDistance = Infinity;
-  for (const cell of cells.slice(Math.max(0, index - NEIGHBOR_WINDOW_SIZE), index + NEIGHBOR_WINDOW_SIZE)) {
+  for (const cell of listNearbyCells(cells, index)) {
     if (cell === origin || cell.text === '' || getDirection(origin.box, cell.box) !== direction) {
       continue;
     }

@@ -2,33 +2,17 @@ import maxBy from 'lodash/maxBy.js';
 import round from 'lodash/round.js';
 import {NOTE_RANGES} from '../notes/note-limits.ts';
 import {correctRoundingError} from '../text/numerals.ts';
-import {parseArea} from '../text/parse-number.ts';
 import type {AdCell} from './ad-cells.ts';
-import {findMentions, getParsedValue, isInRange, isStandalone, type Mention, selectBestValue} from './candidates.ts';
-import type {Label, LabelRole} from './labels.ts';
+import type {Area} from './areas.ts';
+import {isInRange, isStandalone, type Mention, selectBestValue} from './candidates.ts';
+import type {LabelRole} from './labels.ts';
 import type {ListingFields} from './listing-fields.ts';
 import {STREET_ADDRESS_PATTERN} from './main-listing.ts';
 
-export interface Area {
-  mention: Mention;
-  /** Ping, not rounded. */
-  value: number;
-  label: Label | undefined;
-}
-
-// 35.2坪, 九坪, 66m2. The groups are the numeral and its optional unit.
-const AREA_PATTERN =
-  /(?<![\d.li]|\d,)(\d{1,5}(?:[,.]\d{1,4}){0,2}|[一二兩三四五六七八九十][一二三四五六七八九十百]{0,4}(?=坪))( ?(?:坪|m2|平方公尺|平方米|平米|ping))?/g;
-// Ranges and lists describe several homes: 22~30坪, 26坪起, 28、35坪, 26/32/38坪.
-const RANGE_START_PATTERN = /^ ?[~\-至到、] ?\d[\d.]{0,6} ?坪|^(?:以[上下內]|起)/;
-const RANGE_END_PATTERN = /\d ?坪? ?[~\-至到] ?$|(?<![\d,])\d\d坪?、$|(?<![\d,])(?:[2-9]\d ?[/|] ?){2}$/;
-// A development lists its floor plans, as in 2房(28坪)、3房(42坪).
-const FLOOR_PLANS_PATTERN = /房[ (]{0,2}[\d.~-]{1,9} ?坪[ )、,|/]{1,4}[\d二兩三四]房[ (]{0,2}[\d.~-]{1,9} ?坪/;
 // A cell of only these characters lists facts, as in 整層住家|3房2廳|28坪|4f/5f, and is not a title.
 const FACT_LIST_PATTERN =
   /^(?:[^\u3400-\u9FFF]|[房廳衛坪樓層年約]|整層住家|獨立套房|分租套房|雅房|電梯大樓|公寓|頂層加蓋){1,60}$/;
 const TABLE_VALUE_PATTERN = /^約?\d+[.,]\d+ ?坪$/;
-const OTHER_UNIT_PATTERN = /^ ?(?:[%萬元年個房廳衛米f]|樓(?![層別高])|[/~-]\d)/;
 
 /** How strongly each label says that its value is the total. Areas of parts serve only when no total is shown. */
 const TOTAL_SCORES: Partial<Record<LabelRole, number | null>> = {
@@ -47,29 +31,13 @@ const SCORES = {unlabeled: 10, afterFeature: 7, confirmed: 8, standalone: 2, fac
 const MAX_USUAL_PARKING_AREA_PING = 25;
 const MAX_PARKING_SHARE = 0.6;
 
-export function findAreas(cells: readonly AdCell[]): Area[] {
-  const homeCells = cells.filter(({text}) => !FLOOR_PLANS_PATTERN.test(text));
-  return findMentions(homeCells, AREA_PATTERN).flatMap((mention) => {
-    const [numeral = '', unit] = mention.groups;
-    const label = findAreaLabel(mention);
-    const isRange = RANGE_START_PATTERN.test(mention.textAfter) || RANGE_END_PATTERN.test(mention.textBefore);
-    if (isRange || (unit === undefined && !isAreaWithoutUnit(mention))) {
-      return [];
-    }
-    const labelUnit = /m2|平方/.test(label?.text ?? '') ? 'm2' : '';
-    // Homes have fewer than 1,000 ping, so a comma before one or two digits is a misread decimal point.
-    const value = getParsedValue(parseArea(numeral.replace(/,(?=\d{1,2}$)/, '.') + (unit ?? labelUnit)));
-    return value === null ? [] : [{mention, value, label}];
-  });
-}
-
 /** `isConfirmed` tells whether the price equals a stated price per ping times the area. */
 export function extractAreas(
   cells: readonly AdCell[],
   areas: readonly Area[],
   isConfirmed: (areaPing: number) => boolean,
 ): Pick<ListingFields, 'areaPing' | 'interiorAreaPing' | 'parkingAreaPing'> {
-  const totalCandidates = removeParts(areas, cells).flatMap((area) => {
+  const totalCandidates = removeParts(removeAreaWithoutParking(areas), cells).flatMap((area) => {
     const score = scoreTotalArea(area);
     // The price per ping also restores a decimal point that the recognizer missed.
     const divisors = Number.isInteger(area.value) && area.value > 100 ? [1, 10, 100] : [1];
@@ -100,28 +68,19 @@ function removeParts(areas: readonly Area[], cells: readonly AdCell[]): Area[] {
     .filter((area) => !isTotalIllegible || !isInteriorPart(area));
 }
 
+/** A sheet can state the area both without parking and with it, under labels that do not tell which is which. */
+function removeAreaWithoutParking(areas: readonly Area[]): readonly Area[] {
+  const parkingArea = findLabeledArea(areas, 'parking');
+  const statedValues = new Set(areas.map(({value}) => round(value, 2)));
+  return parkingArea ? areas.filter(({value}) => !statedValues.has(round(value + parkingArea, 2))) : areas;
+}
+
 function isInteriorPart({label}: Area): boolean {
   return label?.role === 'mainArea' || label?.role === 'interiorArea';
 }
 
 function isUnlabeledTableValue({mention}: Area): boolean {
   return TABLE_VALUE_PATTERN.test(mention.cell.text);
-}
-
-/** After a space, the name of a part starts the next item, as in 8坪 陽臺. */
-function findAreaLabel({label, trailingLabel, textAfter}: Mention): Label | undefined {
-  const isNextItem = /^ [^(]/.test(textAfter) && trailingLabel?.role !== 'totalArea';
-  return [label, isNextItem ? undefined : trailingLabel].find(
-    (candidate) => candidate && candidate.role in TOTAL_SCORES,
-  );
-}
-
-/** `車位 1` and `陽臺 2` are counts, so the number of a part needs decimals or a label that says 坪 or 面積. */
-function isAreaWithoutUnit({label, text, textAfter}: Mention): boolean {
-  if (label === undefined || !(label.role in TOTAL_SCORES) || OTHER_UNIT_PATTERN.test(textAfter)) {
-    return false;
-  }
-  return text.includes('.') || /坪|面積|權狀|大小|area|size|ping/.test(label.text);
 }
 
 function scoreTotalArea({mention, label, value}: Area): number | null {

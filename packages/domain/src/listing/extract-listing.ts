@@ -3,11 +3,13 @@
 import type {DealType} from '../notes/note-enums.ts';
 import {type AdCell, buildAdCells, MAX_AD_TEXT_LENGTH} from './ad-cells.ts';
 import {type Amount, findAmounts} from './amounts.ts';
+import {type Area, findAreas} from './areas.ts';
 import {inferDealType, isHomeRequest} from './deal-wording.ts';
 import {extractAddress, type RoadNames} from './extract-address.ts';
-import {type Area, extractAreas, findAreas} from './extract-areas.ts';
+import {extractBuildingAge} from './extract-age.ts';
+import {extractAreas} from './extract-areas.ts';
 import {extractManagementFee, extractParkingPrice} from './extract-costs.ts';
-import {extractBuildingAge, extractBuildingType, extractRentalType, extractRoomCounts} from './extract-details.ts';
+import {extractBuildingType, extractRentalType, extractRoomCounts} from './extract-details.ts';
 import {extractFloors, extractIsRooftopAddition} from './extract-floors.ts';
 import {
   listPriceCandidates,

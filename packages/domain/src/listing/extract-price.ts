@@ -4,7 +4,7 @@ import {NOTE_RANGES, type NumberRange} from '../notes/note-limits.ts';
 import {TEN_THOUSAND} from '../text/numerals.ts';
 import {type Amount, isPriceRole} from './amounts.ts';
 import {isInRange, isStandalone} from './candidates.ts';
-import {isSameRow, measureGap} from './cell-geometry.ts';
+import {isPriceChange, isStruckThrough} from './price-change.ts';
 
 interface Price {
   dealType: DealType;
@@ -45,15 +45,12 @@ const SCORES = {
   doubtfulLabel: -2,
 };
 const LARGE_TEXT_SIZE = 1.25;
-const MIN_HEADLINE_SIZE_RATIO = 1.6;
-const MIN_REDUCED_PRICE_RATIO = 0.7;
 const MAX_SMALL_SHARE = 0.25;
-/** How far apart an earlier and a current price can be, in characters within a cell and in text heights otherwise. */
-const MAX_PRICE_CHANGE_DISTANCES = {cell: 24, row: 5, column: 2};
 
 // A number without a unit has its cell to itself, apart from an icon, a separator or another price.
-const BARE_PRICE_PREFIX_PATTERN = /^[^\w\u3400-\u9FFF]{0,3}$|[萬|] ?$|\d00 ?[~-] ?$|[\u3400-\u9FFF] ?- ?$|,\d{3} $/;
-const BARE_PRICE_SUFFIX_PATTERN = /^\D?$|^ ?[(|]|^ ?- ?[\u3400-\u9FFF]|^ [\d,.]{1,6}(?: ?萬|$)/;
+const BARE_PRICE_PREFIX_PATTERN =
+  /^[^\w\u3400-\u9FFF]{0,3}$|[萬|] ?$|\D ?(?:\/ |, ?)$|\d00 ?[~-] ?$|[\u3400-\u9FFF] ?- ?$|[\d,]\d{3} $/;
+const BARE_PRICE_SUFFIX_PATTERN = /^\D?$|^ ?[(|]|^,\D|^ \/ |^ ?- ?[\u3400-\u9FFF]|^ [\d,.]{1,6}(?: ?萬|$)/;
 
 /** Lists the amounts that can be the price, in reading order. */
 export function listPriceCandidates(amounts: readonly Amount[], evidence: PriceEvidence): PriceCandidate[] {
@@ -64,11 +61,13 @@ export function listPriceCandidates(amounts: readonly Amount[], evidence: PriceE
   });
   const largestSize = prices.reduce((size, price) => Math.max(size, getTextSize(price)), 0);
   const highestValue = prices.reduce((value, price) => Math.max(value, price.value), 0);
-  return prices.map((price) => {
-    const sizeScore = getTextSize(price) * LARGE_TEXT_SIZE >= largestSize ? SCORES.largeText : 0;
-    const shareScore = isSmallShare(price, highestValue) ? SCORES.smallShare : 0;
-    return {...price, value: Math.round(price.value), score: scoreNotation(price.amount) + sizeScore + shareScore};
-  });
+  return prices
+    .filter((price) => !isStartingPrice(price, highestValue))
+    .map((price) => {
+      const sizeScore = getTextSize(price) * LARGE_TEXT_SIZE >= largestSize ? SCORES.largeText : 0;
+      const shareScore = isSmallShare(price, highestValue) ? SCORES.smallShare : 0;
+      return {...price, value: Math.round(price.value), score: scoreNotation(price.amount) + sizeScore + shareScore};
+    });
 }
 
 /** Raises the score of each price that equals a stated price per ping times a stated area. */
@@ -103,30 +102,6 @@ export function selectPrice(
   return reducedPrice ?? best;
 }
 
-/** An earlier and a current price are close in value and stand together. */
-export function isPriceChange(first: PriceCandidate, second: PriceCandidate): boolean {
-  const [firstMention, secondMention] = [first.amount.mention, second.amount.mention];
-  if (Math.min(first.value, second.value) < MIN_REDUCED_PRICE_RATIO * Math.max(first.value, second.value)) {
-    return false;
-  }
-  // Other words or an area before the second price, as in 同棟 1,320萬, introduce another home.
-  const wordsBefore = secondMention.textBefore.split(/[萬元月]/).at(-1) ?? '';
-  if (!isPriceRole(second.amount.role) && /[\u3400-\u9FFF]/.test(wordsBefore) && !/[降現特惠]/.test(wordsBefore)) {
-    return false;
-  }
-  if (firstMention.cell === secondMention.cell) {
-    return Math.abs(firstMention.start - secondMention.start) <= MAX_PRICE_CHANGE_DISTANCES.cell;
-  }
-  const layout = isSameRow(firstMention.cell.box, secondMention.cell.box) ? 'row' : 'column';
-  return measureGap(firstMention.cell.box, secondMention.cell.box) <= MAX_PRICE_CHANGE_DISTANCES[layout];
-}
-
-/** A tiny unlabeled price beside the headline is the earlier one, even if its strikethrough made it read as lower. */
-function isStruckThrough(price: PriceCandidate, headline: PriceCandidate): boolean {
-  const isUnlabeled = !/[\u3400-\u9FFF]/.test(price.amount.mention.textBefore);
-  return isUnlabeled && getTextSize(headline) >= MIN_HEADLINE_SIZE_RATIO * getTextSize(price);
-}
-
 /** A sheet can itemize its total as 房屋價格 plus 車位價格. */
 function removePriceWithoutParking(amounts: readonly Amount[]): readonly Amount[] {
   const homePrice = amounts.find(({mention}) => /^房[屋價]/.test(mention.label?.text ?? ''));
@@ -156,6 +131,11 @@ function chooseRentOrSale(
 function isSmallShare({dealType, value, amount}: Omit<PriceCandidate, 'score'>, highestValue: number): boolean {
   const maxValue = Math.min(MAX_SMALL_SHARE * highestValue, MAX_USUAL_PARKING_PRICE);
   return dealType === 'buy' && amount.role === undefined && value <= maxValue;
+}
+
+/** A title can advertise the lowest price of a building, as in 月租9999起, above the home's own price. */
+function isStartingPrice({value, amount}: Omit<PriceCandidate, 'score'>, highestValue: number): boolean {
+  return amount.mention.textAfter.startsWith('起') && !amount.isMonthly && value < highestValue;
 }
 
 /** A range of sale prices or of round rents describes a development or a search filter, not one home. */

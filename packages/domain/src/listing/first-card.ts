@@ -1,11 +1,15 @@
 import sortBy from 'lodash/sortBy.js';
 import type {AdCell} from './ad-cells.ts';
 import {isStandalone} from './candidates.ts';
-import {isSameColumn, isSameRow} from './cell-geometry.ts';
-import {isPriceChange, type PriceCandidate} from './extract-price.ts';
+import {isSameColumn, isSameRow, listNearbyCells} from './cell-geometry.ts';
+import type {PriceCandidate} from './extract-price.ts';
 import type {TextBox} from './listing-fields.ts';
 import {AREA_PATTERN, PRICE_PATTERN, STREET_ADDRESS_PATTERN} from './main-listing.ts';
+import {isPriceChange} from './price-change.ts';
 
+const FLOOR_PAIR_PATTERN = /\d[f樓]?\/\d{1,2}[f樓]/;
+/** Each card of a list repeats at least one of these facts. */
+const CARD_FACT_PATTERNS = [AREA_PATTERN, FLOOR_PAIR_PATTERN, STREET_ADDRESS_PATTERN];
 const HOME_FACT_PATTERN = new RegExp(
   `${PRICE_PATTERN.source}|${AREA_PATTERN.source}|${STREET_ADDRESS_PATTERN.source}|\\df`,
 );
@@ -23,11 +27,12 @@ export function keepFirstCard(
   bestPrice: PriceCandidate,
   candidates: readonly PriceCandidate[],
 ): readonly AdCell[] {
-  if (countMatchingCells(cells, AREA_PATTERN) < 2 && countMatchingCells(cells, STREET_ADDRESS_PATTERN) < 2) {
+  if (CARD_FACT_PATTERNS.every((pattern) => countMatchingCells(cells, pattern) < 2)) {
     return cells;
   }
+  const nearbyCells = listNearbyCells(cells, cells.indexOf(bestPrice.amount.mention.cell));
   const priceBoxes = candidates
-    .filter((candidate) => candidate === bestPrice || isPriceOfOtherCard(bestPrice, candidate))
+    .filter((candidate) => candidate === bestPrice || isPriceOfOtherCard(bestPrice, candidate, nearbyCells))
     .map(({amount}) => amount.mention.cell.box);
   const firstCard = findFirstCard(cells, priceBoxes);
   const secondCard = findFirstCard(
@@ -42,16 +47,28 @@ export function keepFirstCard(
   return isFirstCardCutOff ? secondCard.cells : firstCard.cells;
 }
 
-function isPriceOfOtherCard(price: PriceCandidate, other: PriceCandidate): boolean {
+function isPriceOfOtherCard(price: PriceCandidate, other: PriceCandidate, nearbyCells: readonly AdCell[]): boolean {
   const [mention, otherMention] = [price.amount.mention, other.amount.mention];
   const [box, otherBox] = [mention.cell.box, otherMention.cell.box];
   const isSameStyle =
     other.dealType === price.dealType &&
-    other.amount.role === price.amount.role &&
     isStandalone(otherMention) === isStandalone(mention) &&
     Math.max(box.height, otherBox.height) <= MAX_PRICE_HEIGHT_RATIO * Math.min(box.height, otherBox.height);
   const isAligned = isSameColumn(box, otherBox) || isSameRow(box, otherBox);
-  return isSameStyle && isAligned && other.value !== price.value && !isPriceChange(price, other);
+  const isInOtherCard = other.amount.role === price.amount.role && !isPriceChange(price, other);
+  // A table's header labels only the first row.
+  const isInOtherRow =
+    [price.amount.role, other.amount.role].includes(undefined) && areTableRows(box, otherBox, nearbyCells);
+  return isSameStyle && isAligned && other.value !== price.value && (isInOtherCard || isInOtherRow);
+}
+
+/** The prices of a table are as close together as an earlier and a current price, but their rows have like facts. */
+function areTableRows(first: TextBox, second: TextBox, nearbyCells: readonly AdCell[]): boolean {
+  const rows = [first, second].map((priceBox) => nearbyCells.filter(({box}) => isSameRow(box, priceBox)));
+  return (
+    !isSameRow(first, second) &&
+    CARD_FACT_PATTERNS.some((pattern) => rows.every((row) => countMatchingCells(row, pattern) > 0))
+  );
 }
 
 /** `priceBoxes` is in reading order. */

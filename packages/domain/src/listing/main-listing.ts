@@ -15,7 +15,7 @@ const SEARCH_FILTER_PATTERN =
 
 const AGENCY_PATTERN = /門市|加盟店|直營店|分店|分公司|有限公司|(?:房屋|不動產|地產|房產).{0,8}店(?!面)/;
 const AGENCY_ADDRESS_PATTERN = new RegExp(`(?:${AGENCY_PATTERN.source})[ :|(),】-]{0,4}(?:地址[ :]{0,2})?`);
-const ADDRESS_PATTERN = /^[\d ]{0,6}[\u3400-\u9FFF]{1,8}[市縣區鄉鎮路街][^ ,|]{0,30}/;
+const ADDRESS_PATTERN = /^[\d |]{0,6}[\u3400-\u9FFF]{1,8}[市縣區鄉鎮路街][^ ,|]{0,30}/;
 const HOUSE_NUMBER_PATTERN = /[路街道段巷弄] ?[\d之-]{1,7} ?號/;
 
 /** Removes the parts of a page that have prices, areas or addresses but do not describe a listed home. */
@@ -87,8 +87,9 @@ function isAddressBesideAgency(cell: AdCell, cells: readonly AdCell[], index: nu
   const above = findNeighbor(cells, index, 'above', 1.5);
   const isBelowPhoneNumber = above?.text.includes(PHONE_NUMBER_MARK) ?? false;
   const precedingCells = isBelowPhoneNumber ? cells.slice(Math.max(0, index - 3), index) : [above];
-  return [findNeighbor(cells, index, 'left', 40), ...precedingCells].some(
-    (neighbor) =>
-      neighbor !== undefined && AGENCY_PATTERN.test(neighbor.text) && !HOUSE_NUMBER_PATTERN.test(neighbor.text),
+  const neighborTexts = [findNeighbor(cells, index, 'left', 40), ...precedingCells].map((other) => other?.text ?? '');
+  return (
+    neighborTexts.some((text) => AGENCY_PATTERN.test(text)) &&
+    !neighborTexts.some((text) => HOUSE_NUMBER_PATTERN.test(text))
   );
 }

@@ -7,6 +7,23 @@ test('takes the total price rather than the price without parking', () => {
   expect(extractListingFromText(text)).toMatchObject({price: 21_880_000, parkingPrice: 1_800_000});
 });
 
+test.each(['建坪 28.4坪\n車位 9坪\n總坪數 37.4坪', '房屋 28.4坪 + 車位 9坪 = 37.4坪'])(
+  'takes the area with parking from %j',
+  (text) => {
+    expect(extractListingFromText(text).areaPing).toBe(37.4);
+  },
+);
+
+test('does not take the assessed value for a reduced price', () => {
+  expect(extractListingFromText('總價 1,360萬\n公告現值 1,020萬').price).toBe(13_600_000);
+});
+
+test("reads the home's address below the branch's address and phone number", () => {
+  const text = '幸福加盟店\n台北市大安區復興南路一段12號\n02-2700-1200\n新北市永和區中正路34號';
+
+  expect(extractListingFromText(text).address).toBe('新北市永和區中正路34號');
+});
+
 test('does not take a mortgage for the price', () => {
   expect(extractListingFromText('原貸 320萬\n權狀 36.7坪').price).toBeNull();
 });
@@ -45,6 +62,7 @@ test.each([
   ['2樓、3樓/共5樓', 2, 5],
   ['樓層：12F / 地上24F\n近期成交：10F/24F 1,190萬', 12, 24],
   ['B棟12F\n同社區 9F 成交 1,850萬', 12, null],
+  ['B棟12F\n同棟 9F 已售出', 12, null],
 ])('reads the floors of %j', (text, floor, totalFloors) => {
   expect(extractListingFromText(text)).toMatchObject({floor, totalFloors});
 });

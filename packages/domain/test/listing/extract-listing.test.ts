@@ -133,7 +133,7 @@ test('returns valid note content for any lines', async () => {
 });
 
 // A pattern with exponential or cubic backtracking would not finish within the test timeout.
-test.each(['1', '1,', '一', ' ', '(', '1\n', '車位', '總價:', '\t', '1/', 'O'])(
+test.each(['1', '1,', '一', ' ', '(', '1\n', '車位', '總價:', '\t', '1/', 'O', '租屋', '區-\n', 'A1.'])(
   'finds no listing in %j repeated up to the length limit',
   (unit) => {
     expect(isListingFound(extractListingFromText(unit.repeat(MAX_AD_TEXT_LENGTH)))).toBe(false);

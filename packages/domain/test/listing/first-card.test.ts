@@ -58,6 +58,16 @@ test('keeps the first card when the unit of its price is misread', () => {
   expect(extractListing(lines)).toMatchObject({price: 18_000, areaPing: 8});
 });
 
+test.each(['18,000元/月降1000元', '18,000元/月 元/月'])('keeps the first card when its price is %s', (priceText) => {
+  const lines = createList(['8坪', '永和區-中正路', priceText], ['12坪', '板橋區-文化路', '27,000元/月']);
+
+  expect(extractListing(lines)).toMatchObject({price: 18_000, areaPing: 8});
+});
+
+test('does not take the second row of a table for a reduced price', () => {
+  expect(extractListingFromText('租金\t樓層\n18000\t2F/5F\n17000\t6F/7F').price).toBe(18_000);
+});
+
 test('separates cards that have no area', () => {
   const lines = createList(['永和區-中正路', '18,000元/月'], ['採光三房 5樓', '板橋區-文化路', '23,000元/月']);
 

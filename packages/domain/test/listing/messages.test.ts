@@ -13,6 +13,7 @@ test.each([
   '18坪 | 5/12 | 公寓\n23,000元/\n月',
   '[23000] 套房 18坪 5F/12F',
   '23,000\n元/月，18\n坪，5F/\n12F',
+  '18坪 5F\n/12F 23,\n000元/月',
 ])('reads the rent, area and floors of %j', (text) => {
   expect(extractListingFromText(text)).toMatchObject({price: 23_000, areaPing: 18, floor: 5, totalFloors: 12});
 });
@@ -28,6 +29,10 @@ test.each(['平均租金 21,000元/月', '最低租金：10000', '總費用 19,0
   },
 );
 
+test.each(['採光兩房 $19000→$17500', '租金 19,000 -> 17,500'])('reads the reduced rent of %s', (text) => {
+  expect(extractListingFromText(text).price).toBe(17_500);
+});
+
 test.each(['【大安】30坪 三房', '建物面積 19.5坪(不含公設)', '面積(不含車位) 22坪'])(
   'prefers the listed area to %s',
   (text) => {
@@ -35,8 +40,8 @@ test.each(['【大安】30坪 三房', '建物面積 19.5坪(不含公設)', '�
   },
 );
 
-test.each(['26坪起', '28、35、42坪', '26/32/38坪', '38｜45｜52坪', '2房(28坪)、3房(42坪)'])(
-  'reads no area from the floor plans %s',
+test.each(['26坪起', '28、35、42坪', '26/32/38坪', '38｜45｜52坪', '2房(28坪)、3房(42坪)', '2房 28坪\n大3房 42坪'])(
+  'reads no area from the floor plans %j',
   (text) => {
     expect(extractListingFromText(text).areaPing).toBeNull();
   },
@@ -72,6 +77,11 @@ test.each([
   '文化路一段, 板橋區, 新北市',
   '新北市板橋區(文化路一段)',
   '7坪 | 板橋\n區-文化路一段 | 屋主',
+  '7坪 板橋\n區文化路一段',
+  '7坪 | 板橋區-文\n化路一段 | 屋主',
+  '7坪 | 板橋區-文化路\n一段 | 屋主',
+  '板橋區 幸福花園 文化路一段',
+  '板橋區套房出租，位於文化路一段，近捷運',
   '行政區：板橋區\n街道：文化路一段',
   '#板橋區\n一房一廳\n文化路一段 | 14坪',
   '位在新北市板橋區文\n化路一段，近捷運',
@@ -90,11 +100,17 @@ test.each([
 test.each([
   '台北租屋、出租平台\n【求租】大安區套房\n租金：15000',
   '我想在新莊區找兩房，20坪左右',
+  '誠徵 新莊區兩房\n租金：20000左右',
+  '新莊區\n預算：12000~18000',
+  '新北租屋 出租 求租\n求租｜新莊區套房\n租金：12000',
   '想找中山區2房\n租金：30000左右\n歡迎房東私訊',
 ])('finds no listing in the request %j', (text) => {
   expect(isListingFound(extractListingFromText(text))).toBe(false);
 });
 
-test.each(['首頁 中古屋 租屋 店面 求租', '台北租屋 求租 找室友'])('reads an offer below %s', (heading) => {
-  expect(extractListingFromText(`${heading}\n大安區套房\n租金：15000`).price).toBe(15_000);
-});
+test.each(['首頁 中古屋 租屋 店面 求租', '台北租屋 求租 找室友', '台北好屋 房東自租 求租', '搜尋房屋', '誠徵租客'])(
+  'reads an offer below %s',
+  (heading) => {
+    expect(extractListingFromText(`${heading}\n大安區套房\n租金：15000`).price).toBe(15_000);
+  },
+);

@@ -12,6 +12,11 @@ describe('price', () => {
     '21,500',
     '租　金：21500',
     '租金含管理費21500',
+    '出租價：21500',
+    '租金；21500',
+    '租金...21500',
+    '租金：一人21500',
+    '21500/m',
   ])('reads %s as a rent of 21,500', (text) => {
     expect(extractListingFromText(text)).toMatchObject({price: 21_500, dealType: 'rent'});
   });
@@ -40,6 +45,14 @@ describe('price', () => {
     ['16,000~17,500', 17_500],
     ['16,000~17,500元/月', 17_500],
     ['1.13萬', 11_300],
+    ['租金7千5', 7500],
+    ['簽一年租金16000', 16_000],
+    ['868萬入主', 8_680_000],
+    ['月租8888起\n套房\n11800元/月', 11_800],
+    ['租金1萬3千5', 13_500],
+    ['租金1萬6,800元', 16_800],
+    ['租金1w7', 17_000],
+    ['售價1千4百萬', 14_000_000],
   ])('reads %s as %d', (text, price) => {
     expect(extractListingFromText(text).price).toBe(price);
   });
@@ -85,6 +98,11 @@ describe('price', () => {
     '200萬裝潢',
     '1,200~1,800萬',
     '750萬以下',
+    '總價≤2,000萬',
+    '年租金 72000元',
+    '一學期 26,000元',
+    '128萬入主',
+    '屋主花120萬整理',
     '591',
     '2016',
   ])('does not read %s as the price', (text) => {
@@ -132,11 +150,16 @@ describe('area', () => {
     ['22~30坪', null],
     ['22坪-30坪', null],
     ['千坪中庭', null],
+    ['12坪大露台', null],
+    ['900坪森林院落', null],
+    ['42坪公園景觀宅', 42],
+    ['建坪≥40坪', null],
+    ['坪數 10 以上', null],
   ])('reads %s as %s', (text, areaPing) => {
     expect(extractListingFromText(text).areaPing).toBe(areaPing);
   });
 
-  test.each(['主建物', '主+陽', '主附', '室內', '附屬建物', '公設', '車位', '地坪', '土地'])(
+  test.each(['主建物', '主+陽', '主附', '室內', '附屬建物', '公設', '車位', '地坪', '土地', '車坪', '實際坪數'])(
     'ranks %s below the total',
     (label) => {
       expect(extractListingFromText(`${label} 12.5坪\n31坪`).areaPing).toBe(31);
@@ -162,6 +185,14 @@ describe('floor', () => {
     ['樓層：B1', -1, null],
     ['16F/14F', null, 14],
     ['地上14層 地下3層', null, 14],
+    ['6F(電梯)/14F', 6, 14],
+    ['6F of 14F', 6, 14],
+    ['14層大樓 位於6樓', 6, 14],
+    ['樓層規劃 14F/B3', null, 14],
+    ['A2-6F', 6, null],
+    ['3樓/24小時管理', 3, null],
+    ['3樓/8月可入住', 3, null],
+    ['少見1樓/2樓雙層宅\n1F~2F/9F', 1, 9],
   ])('reads %j as floor %s of %s', (text, floor, totalFloors) => {
     expect(extractListingFromText(text)).toMatchObject({floor, totalFloors});
   });
@@ -177,6 +208,7 @@ describe('floor', () => {
     '一層兩戶',
     '1樓有超商',
     '4樓透天',
+    '7-11樓上',
   ])('finds no floor in %s', (text) => {
     expect(extractListingFromText(text)).toMatchObject({floor: null, totalFloors: null});
   });
@@ -201,6 +233,17 @@ test.each([
   ['7個月', 0],
   ['屋齡 未滿一年', 0],
   ['屋齡1年內', 0],
+  ['屋齡：半年', 0],
+  ['屋齡6y', 6],
+  ['屋齡≤20年', null],
+  ['3年新屋\n華廈｜4年', 4],
+  ['屋主持有 9 年｜32坪', null],
+  ['刊登 2 個月｜32坪', null],
+  ['屋齡：79年完工', null],
+  ['屋齡：79年(約36年)', 36],
+  ['屋齡 79年\n電梯大樓', null],
+  ['屋齡 79年\n6F/12F', null],
+  ['屋齡 79年\n透天 整棟/2F', 79],
   ['屋齡5年內', null],
   ['屋齡 8年5月', 8],
   ['民國86年 (29年)', 29],
@@ -267,6 +310,12 @@ describe('address', () => {
     ['樂華街美寓\n永和區-中正路', '新北市永和區中正路'],
     ['永和區樂華街美寓\n永和區-中正路', '新北市永和區中正路'],
     ['永和區\n樂華街美寓', '新北市永和區'],
+    ['永和區樂華街/近捷運\n永和區-中正路', '新北市永和區中正路'],
+    ['永和區樂華街 套房\n永和區-中正路12號', '新北市永和區中正路12號'],
+    ['地點好 永和區樂華街 套房\n永和區-中正路', '新北市永和區中正路'],
+    ['幸福芳鄰永和區-中正路', '新北市永和區中正路'],
+    ['永和區精華路段套房', '新北市永和區'],
+    ['板橋文化路一段 套房', '新北市板橋區文化路一段'],
     ['地點：板橋文化路一段', '新北市板橋區文化路一段'],
     ['區域：板橋區\n租金面議\n地址：文化路一段', '新北市板橋區文化路一段'],
     ['[無/台北/大安] 套房', '臺北市大安區'],
@@ -298,9 +347,22 @@ describe('address', () => {
     expect(extractListing([{text: `中山區${road}`}], {roadNames}).city).toBe(city);
   });
 
-  test.each(['門市：', '幸福加盟店 ', '公司地址：', '幸福加盟店\n地址：'])('ignores the address after %j', (prefix) => {
-    const fields = extractListingFromText(`${prefix}台北市大安區復興南路一段12號2樓\n永和區-中正路`);
+  test.each([
+    ['永和區中正路景觀宅', '新北市永和區中正路'],
+    ['永和區水岸大道景觀宅', '新北市永和區'],
+    ['永和豆漿一條街', null],
+  ])('reads the title %s as %s with road names', (text, address) => {
+    const roadNames = new Map([['新北市永和區', new Set(['中正路'])]]);
 
-    expect(fields).toMatchObject({address: '新北市永和區中正路', floor: null});
+    expect(extractListing([{text}], {roadNames}).address).toBe(address);
   });
+
+  test.each(['門市：', '接待會館｜', '幸福加盟店 ', '公司地址：', '幸福加盟店\n地址：'])(
+    'ignores the address after %j',
+    (prefix) => {
+      const fields = extractListingFromText(`${prefix}台北市大安區復興南路一段12號2樓\n永和區-中正路`);
+
+      expect(fields).toMatchObject({address: '新北市永和區中正路', floor: null});
+    },
+  );
 });

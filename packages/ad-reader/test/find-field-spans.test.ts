@@ -30,3 +30,7 @@ test('selects an uncertain road', () => {
 test('skips room counts and certain place names', () => {
   expect(findSpanTexts('大安區溫州街3房2廳')).toEqual([]);
 });
+
+test.for([',', '$,/月', '苑.F'])('selects %s, whose digits were all lost', (text) => {
+  expect(findSpanTexts(text)).toEqual([text]);
+});

@@ -9,6 +9,8 @@ export interface Span {
 
 /** A number that can be a price, area, floor or age: not a room count, a lane, a duration or a part of a link. */
 const NUMBER_PATTERN = /(?<![a-z][./]|\d)(?!\d{1,3} ?[房廳衛巷分小人個公])\d[\d,.]*/g;
+/** Condensing can erase every digit of a number, and leave only its comma, currency sign or unit. */
+const ERASED_NUMBER_PATTERN = /^[,，]|\$(?! ?\d)|(?<![\p{L}\d]|\d )[F坪萬元](?!\p{L})/gu;
 const TOPONYM_PATTERN = /.{1,3}[區鄉鎮市路街道段]/g;
 const MIN_CERTAIN_PROBABILITY = 0.85;
 
@@ -17,7 +19,8 @@ export function findFieldSpans(characters: RecognizedCharacter[], {width}: TextR
   const uncertainToponyms = findMatches(characters, TOPONYM_PATTERN).filter((toponym) =>
     toponym.some(({probability}) => probability < MIN_CERTAIN_PROBABILITY),
   );
-  const fieldCharacters = new Set([...findMatches(characters, NUMBER_PATTERN), ...uncertainToponyms].flat());
+  const numbers = [NUMBER_PATTERN, ERASED_NUMBER_PATTERN].flatMap((pattern) => findMatches(characters, pattern));
+  const fieldCharacters = new Set([...numbers, ...uncertainToponyms].flat());
   // Glyph positions are too coarse to cut beside a narrow glyph.
   const allowsCut = (glyph: RecognizedCharacter): boolean => !fieldCharacters.has(glyph) && !/[!-~]/.test(glyph.text);
   const glyphs = characters.filter(({text}) => text !== ' ');

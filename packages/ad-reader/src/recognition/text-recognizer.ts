@@ -7,6 +7,7 @@ import {decodeFrames, type RecognizedCharacter} from './decode-frames.ts';
 import {findFieldSpans, type Span} from './find-field-spans.ts';
 import type {OutputLayer} from './output-layer.ts';
 import {buildRecognizerModel} from './recognizer-model.ts';
+import {replaceSpan} from './replace-span.ts';
 
 export interface RecognizedLine {
   region: TextRegion;
@@ -58,11 +59,7 @@ export async function loadTextRecognizer(outputLayer: OutputLayer): Promise<Reco
     }
     let characters = await recognizeAtScale(image, region, CONDENSED_WIDTH_SCALE);
     for (const span of findFieldSpans(characters, region)) {
-      characters = [
-        ...characters.filter(({offsetX}) => offsetX <= span.startX),
-        ...(await recognizeSpan(image, region, span)),
-        ...characters.filter(({offsetX}) => offsetX >= span.endX),
-      ];
+      characters = replaceSpan(characters, span, await recognizeSpan(image, region, span), region.height);
     }
     return correctDigits(characters, region);
   };

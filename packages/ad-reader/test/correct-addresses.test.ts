@@ -6,7 +6,7 @@ import {joinCharacters} from '../src/recognition/decode-frames.ts';
 import {createCharacters} from './support/create-characters.ts';
 import {writeTemporaryFile} from './support/temporary-files.ts';
 
-const roadNames = new Map([['臺北市大安區', new Set(['羅斯福路', '溫州街', '潮州街'])]]);
+const roadNames = new Map([['臺北市大安區', new Set(['羅斯福路', '溫州街', '潮州街', '和平東路'])]]);
 
 function correctLine(...parts) {
   return joinCharacters(correctAddresses([createCharacters(...parts)], roadNames)[0]);
@@ -51,4 +51,12 @@ test('keeps a confidently read road that the list lacks', () => {
 
 test('removes an uncertain road that the list does not confirm', () => {
   expect(correctLine('新北市板橋區', {糧: 0.4, 羅: 0.3}, '福路 9坪')).toBe('新北市板橋區 9坪');
+});
+
+test.for(['斯福路', '羅福路'])('removes %s, which is a listed road without one character', (road) => {
+  expect(correctLine(`大安區-${road} 9坪`)).toBe('大安區- 9坪');
+});
+
+test('keeps a listed road that the ad writes without its direction', () => {
+  expect(correctLine('大安區和平路')).toBe('大安區和平路');
 });

@@ -38,7 +38,7 @@ test('three viewings recorded offline sync on reconnection and can be compared',
   }
   await page.getByRole('button', {name: 'Compare 3 notes'}).click();
 
-  await expect(page.getByLabel('Home B, Monthly rent, NT$15,500/mo, Best')).toBeVisible();
+  await expect(page.getByLabel('Home B, Monthly rent, NT$15,500, Best')).toBeVisible();
 });
 
 test('a second device gets the note and its photo', async ({page, browser, user}) => {

@@ -1,9 +1,8 @@
-import Check from 'lucide-react-native/icons/check';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BottomSheet} from './bottom-sheet.tsx';
-import {Icon} from './icon.tsx';
 import type {Option} from './option.ts';
+import {SelectionMark} from './selection-mark.tsx';
 import {Text} from './text.tsx';
 import {spacing} from './tokens.ts';
 import {Touchable} from './touchable.tsx';
@@ -34,7 +33,7 @@ export function OptionList<Value>({options, value, onSelect}: OptionListProps<Va
             >
               {option.label}
             </Text>
-            {isSelected && <Icon icon={Check} color="primary" />}
+            <SelectionMark isSelected={isSelected} />
           </Touchable>
         );
       })}

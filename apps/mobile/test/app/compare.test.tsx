@@ -55,6 +55,20 @@ test('highlights the rental with the lower monthly cost, offline', async () => {
   ]);
 });
 
+test.each([
+  ['rent', 'Monthly rent', 'Home A, Monthly rent, NT$14,000, Best'],
+  ['buy', 'Price', 'Home A, Price, NT$14,000/mo'],
+])('beside a home to %s, a rent is marked as monthly once', async (dealType, rowLabel, expectedCell) => {
+  await launchWithNotes([
+    {title: 'Home A', dealType: 'rent', price: 14_000},
+    {title: 'Home B', dealType, price: 900_000},
+  ]);
+
+  await compareNotes(['Home A', 'Home B']);
+
+  expect(listCells(rowLabel)[0]).toBe(expectedCell);
+});
+
 test('says which prices per ping include parking', async () => {
   await launchWithNotes([
     {title: 'Home A', dealType: 'buy', price: 29_800_000, areaPing: 35.2, parkingPrice: 2_500_000, parkingAreaPing: 8},

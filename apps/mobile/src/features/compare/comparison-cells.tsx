@@ -15,6 +15,8 @@ import type {ComparisonCell} from './use-comparison.ts';
 
 /** The row's label displays it instead of each cell, where it would wrap an amount between two digits. */
 export const CURRENCY_PREFIX = 'NT$';
+const LINE_BREAK_PATTERN = /(?<=,)(?=\d{3},\d{3}(?!,))|(?=\/mo)/g;
+const ZERO_WIDTH_SPACE = '\u200B';
 
 /** The title row is sticky, so its flag remains visible beside the scores. */
 export function TitleCell({note: {id, home, redFlags}}: {note: ComparedNote}): ReactElement {
@@ -81,7 +83,7 @@ export function ValueCell({label, cell: {note, text, caption, isBest}, maxFontSc
           maxFontSizeMultiplier={maxFontScale}
           style={styles.text}
         >
-          {text?.replace(CURRENCY_PREFIX, '') ?? '—'}
+          {text === null ? '—' : formatCellText(text)}
         </Text>
       </View>
       {caption !== null && (
@@ -91,6 +93,11 @@ export function ValueCell({label, cell: {note, text, caption, isBest}, maxFontSc
       )}
     </View>
   );
+}
+
+/** An amount that is too wide for its cell wraps after its millions or before `/mo`, and not at any character. */
+function formatCellText(text: string): string {
+  return text.replace(CURRENCY_PREFIX, '').replace(LINE_BREAK_PATTERN, ZERO_WIDTH_SPACE);
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,5 +1,6 @@
 import {findNearbyFacilities, NEARBY_RADIUS_METERS} from '@viewing-notes/domain/facilities/find-nearby';
 import {formatDistance, roundDistance} from '@viewing-notes/domain/format/format-home';
+import {formatAmount} from '@viewing-notes/domain/format/format-price';
 import {compareHomes, type ComparedHome} from '@viewing-notes/domain/notes/comparison';
 import {calculateMedianDifference} from '@viewing-notes/domain/notes/median-difference';
 import compact from 'lodash/compact.js';
@@ -61,11 +62,13 @@ export function useComparison(noteIds: readonly string[]): Comparison {
 
   const [dealType, otherDealType] = uniq(notes.map(({home}) => home.dealType));
   const priceLabel = dealType && !otherDealType ? t(`price.${dealType}`) : t('fields.price');
+  // Under the label "Monthly rent", a cell omits the monthly unit, which would wrap on a small phone.
+  const isRentOnly = dealType === 'rent' && !otherDealType;
   const rows = compareHomes(columns, costSettings, language).map(({key, cells}) => ({
     label: key === 'price' ? priceLabel : t(`fields.${key}`),
     cells: cells.map(({home, text, isBest}) => ({
       note: home.note,
-      text,
+      text: key === 'price' && isRentOnly && home.price !== null ? formatAmount(home.price, language) : text,
       caption: home.captions[key] ?? (text === null ? null : formatValueCaption(key, home, columns, t)),
       isBest,
     })),

@@ -1,14 +1,13 @@
 import {formatShortDate} from '@viewing-notes/domain/format/format-date';
 import {formatArea, formatFloors, formatRegion, joinFacts} from '@viewing-notes/domain/format/format-home';
 import type {HomeDescription} from '@viewing-notes/domain/notes/note-content';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import compact from 'lodash/compact.js';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useLanguage} from '../../i18n/use-language.ts';
 import {Card} from '../../ui/card.tsx';
-import {Icon} from '../../ui/icon.tsx';
+import {SelectionMark} from '../../ui/selection-mark.tsx';
 import {Text} from '../../ui/text.tsx';
 import {createThemedStyles} from '../../ui/theme.ts';
 import {radius, spacing} from '../../ui/tokens.ts';
@@ -43,7 +42,7 @@ export function NoteCard(props: NoteCardProps): ReactElement {
   const language = useLanguage();
   const styles = useStyles();
   const pricePerPingText = usePricePerPingText(home);
-  const sizeFacts = joinFacts([
+  const sizeFacts = compact([
     home.areaPing !== null && formatArea(home.areaPing, language),
     formatFloors(home, language),
     pricePerPingText,
@@ -77,11 +76,7 @@ export function NoteCard(props: NoteCardProps): ReactElement {
             {home.price !== null && <PriceText price={home.price} dealType={home.dealType} />}
             <OverallScore scores={home} />
           </View>
-          {sizeFacts !== '' && (
-            <Text variant="caption" color="textSecondary">
-              {sizeFacts}
-            </Text>
-          )}
+          {sizeFacts.length > 0 && <FactLine facts={sizeFacts} />}
           <View style={styles.badges}>{badges}</View>
         </View>
       </Touchable>
@@ -90,8 +85,18 @@ export function NoteCard(props: NoteCardProps): ReactElement {
   );
 }
 
-function SelectionMark({isSelected}: {isSelected: boolean}): ReactElement {
-  return <Icon icon={isSelected ? CircleCheck : Circle} size={22} color={isSelected ? 'primary' : 'controlBorder'} />;
+/** Wraps between facts. A single Text would wrap between any two Chinese characters. */
+function FactLine({facts}: {facts: string[]}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.factLine}>
+      {facts.map((fact, index) => (
+        <Text key={fact} variant="caption" color="textSecondary" style={styles.fact}>
+          {index < facts.length - 1 ? `${fact} ·` : fact}
+        </Text>
+      ))}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -102,5 +107,7 @@ const useStyles = createThemedStyles((colors) => ({
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   title: {flex: 1},
   priceRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm},
+  factLine: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 3},
+  fact: {flexShrink: 1},
   badges: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
 }));

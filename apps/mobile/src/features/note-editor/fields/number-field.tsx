@@ -44,15 +44,10 @@ export function PriceField({dealType, ...fieldProps}: NumberFieldProps & {dealTy
   const {t} = useTranslation('noteEditor');
   const language = useLanguage();
   const price = useFormSelector((values) => readNumberField(values, fieldProps.path));
-
-  function formatExactPrice(amount: number): string {
-    return dealType === 'buy' ? formatAmount(amount, language) : formatPrice(amount, dealType, language);
-  }
-
   return (
     <NumberField
       unit={t(`units.${dealType}`)}
-      hint={price === null ? undefined : formatExactPrice(price)}
+      hint={price === null ? undefined : formatAmount(price, language)}
       limits={mapValues(NOTE_RANGES.price, (limit) => formatPrice(limit, 'buy', language))}
       {...fieldProps}
     />

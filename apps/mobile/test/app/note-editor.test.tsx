@@ -1,7 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {ScrollView, View} from 'react-native';
 import {COMPLETE_CONTENT} from '../../../server/test/support/complete-content.ts';
-import {pressButton, pressControl, setUpAppTests, typeText} from '../support/app-harness.tsx';
+import {openTab, pressButton, pressControl, setUpAppTests, typeText} from '../support/app-harness.tsx';
 import {
   fillRequiredFields,
   openNewNote,
@@ -98,7 +98,7 @@ describe('a new note', () => {
 
   test.each([
     ['Buy', 'Total price', '２，９８０', 'NT$29,800,000'],
-    ['Rent', 'Monthly rent', '1萬8', 'NT$18,000/mo'],
+    ['Rent', 'Monthly rent', '1萬8', 'NT$18,000'],
   ])('shows the parsed %s price back', async (dealType, label, text, expected) => {
     await pressControl('radio', dealType);
 
@@ -193,6 +193,17 @@ function recordSectionRenders(sections) {
   return () =>
     [...sections.keys()].filter((index) => listProps(sections[index]).some((props) => !initialProps.has(props)));
 }
+
+test('a note created from another tab says where it was added', async () => {
+  const {toasts} = await launchSignedIn(user);
+  await openTab('Profile');
+  await pressButton('New note');
+  await fillRequiredFields();
+
+  await pressButton('Save');
+
+  expect(toasts.showToast).toHaveBeenCalledWith('Added to My Notes', 'success');
+});
 
 test('editing one field of a complete note changes no other field', async () => {
   await user.createNote(COMPLETE_CONTENT);

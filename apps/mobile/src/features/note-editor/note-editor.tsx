@@ -3,7 +3,9 @@ import {parseNoteForm} from '@viewing-notes/domain/notes/note-form';
 import type {FieldErrors} from '@viewing-notes/domain/validation/field-errors';
 import {useEffect, useEffectEvent, useState, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {usePlatform} from '../../platform/platform-context.ts';
 import {useAccount} from '../account/account-context.ts';
 import {useDiscardConfirmation} from '../dialogs/use-discard-confirmation.ts';
 import {useRootNavigation, type RootStackParams} from '../navigation/routes.ts';
@@ -21,6 +23,8 @@ type NoteEditorProps = RootStackParams['NoteEditor'] & {onReload(): void};
 
 /** Subscribes to no form value, so that a keystroke re-renders only the components that display it. */
 export function NoteEditor({noteId, importedAd, onReload}: NoteEditorProps): ReactElement {
+  const {t} = useTranslation('noteEditor');
+  const {toasts} = usePlatform();
   const account = useAccount();
   const navigation = useRootNavigation();
   const confirmDiscard = useDiscardConfirmation();
@@ -53,6 +57,10 @@ export function NoteEditor({noteId, importedAd, onReload}: NoteEditorProps): Rea
     });
     if (!isSaved) {
       return;
+    }
+    if (session.baseContent === null) {
+      // The previous screen may be another tab, or a filtered list that omits the note.
+      toasts.showToast(t('created'), 'success');
     }
     if (account.drafts.getDraft(noteId)?.origin === 'conflict') {
       // The edit conflicts with one that sync applied meanwhile. The notice of the restored draft says so.

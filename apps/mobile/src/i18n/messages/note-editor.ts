@@ -3,6 +3,7 @@ import {defineMessages} from '../define-messages.ts';
 export const noteEditor = defineMessages({
   en: {
     editTitle: 'Edit note',
+    created: 'Added to My Notes',
     sections: {
       scores: 'Scores',
       notes: 'Notes and date',
@@ -90,6 +91,7 @@ export const noteEditor = defineMessages({
   },
   'zh-TW': {
     editTitle: '編輯筆記',
+    created: '已加入「我的筆記」',
     sections: {
       scores: '評分',
       notes: '心得、日期',

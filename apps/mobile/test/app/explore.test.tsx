@@ -217,6 +217,12 @@ describe('filters', () => {
     await expectOnlyDaanSale();
   });
 
+  test('ignores a Zhuyin syllable that is being composed', async () => {
+    await typeText('Search district', '大ㄢ');
+
+    await expectOnlyDaanSale();
+  });
+
   test.each([
     ['City', 'Taipei City'],
     ['Type', 'Buy'],

@@ -52,6 +52,14 @@ describe('address', () => {
     expect(await saveNote()).toMatchObject({city: '臺中市', district: '大安區'});
   });
 
+  test('the search ignores a Zhuyin syllable that is being composed', async () => {
+    await pressButton('City and district');
+
+    await typeText('Search district', '大ㄢ');
+
+    expect(screen.getByRole('button', {name: "Da'an District, Taipei City"})).toBeOnTheScreen();
+  });
+
   test('the picker offers the cities of an ambiguous typed district', async () => {
     await typeText('Address', '中山區林森北路');
 

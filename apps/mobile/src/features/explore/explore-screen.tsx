@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDebounce} from 'use-debounce';
 import {useLanguage} from '../../i18n/use-language.ts';
+import {removeZhuyin} from '../../i18n/zhuyin.ts';
 import {Button} from '../../ui/button.tsx';
 import {EmptyState} from '../../ui/empty-state.tsx';
 import {SearchField} from '../../ui/search-field.tsx';
@@ -28,7 +29,7 @@ export function ExploreScreen(): ReactElement {
   const [city, setCity] = useState<string | null>(null);
   const [dealType, setDealType] = useState<DealType | null>(null);
   const [searchText, setSearchText] = useState('');
-  const [district] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const [district] = useDebounce(removeZhuyin(searchText), SEARCH_DEBOUNCE_MS);
   const filters = {sort, city, district, dealType: dealType ?? undefined};
   const isFiltered = city !== null || dealType !== null || district !== '';
   const allOption = {value: null, label: t('common:all')};

@@ -5,6 +5,7 @@ import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Account, NoteListQuery} from '../../data/account.ts';
+import {removeZhuyin} from '../../i18n/zhuyin.ts';
 import {Button} from '../../ui/button.tsx';
 import {EmptyState} from '../../ui/empty-state.tsx';
 import {useLocalQuery} from '../account/account-context.ts';
@@ -15,7 +16,7 @@ import {ImportButton} from './import-button.tsx';
 import {MatchCount} from './match-count.tsx';
 import {MyNoteCard} from './my-note-card.tsx';
 import {NoteFilters} from './note-filters.tsx';
-import {DEFAULT_QUERY, hasFilter, removeComposingText} from './note-list-query.ts';
+import {DEFAULT_QUERY, hasFilter} from './note-list-query.ts';
 
 const PAGE_SIZE = 40;
 const ESTIMATED_CARD_HEIGHT = 140;
@@ -24,7 +25,7 @@ export function MyNotesScreen(): ReactElement {
   const {t} = useTranslation();
   const [typedQuery, setTypedQuery] = useState(DEFAULT_QUERY);
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useMemo(() => removeComposingText(typedQuery), [typedQuery]);
+  const query = useMemo(() => ({...typedQuery, searchText: removeZhuyin(typedQuery.searchText)}), [typedQuery]);
   const noteIds = useLocalQuery(useCallback(({notes}) => notes.listNoteIds(query, limit), [limit, query]));
   const {hasNotes, canCompare} = useLocalQuery(summarizeNotes);
 

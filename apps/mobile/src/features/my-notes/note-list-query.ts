@@ -2,9 +2,6 @@ import {normalizeSearchText} from '@viewing-notes/domain/text/normalize-text';
 import type {NoteListQuery} from '../../data/account.ts';
 import type {Draft} from '../../data/local-records.ts';
 
-/** Bopomofo letters and tone marks. */
-const ZHUYIN_PATTERN = /[ㄅ-ㄩˉˊˇˋ˙]/g;
-
 export const DEFAULT_QUERY: NoteListQuery = {
   sort: 'newest',
   dealType: null,
@@ -12,11 +9,6 @@ export const DEFAULT_QUERY: NoteListQuery = {
   decisionStatus: null,
   searchText: '',
 };
-
-/** A text input also reports the syllable that a Zhuyin keyboard is still composing, which would match no note. */
-export function removeComposingText(query: NoteListQuery): NoteListQuery {
-  return {...query, searchText: query.searchText.replace(ZHUYIN_PATTERN, ' ')};
-}
 
 export function hasFilter({dealType, city, decisionStatus, searchText}: NoteListQuery): boolean {
   return dealType !== null || city !== null || decisionStatus !== null || searchText.trim() !== '';

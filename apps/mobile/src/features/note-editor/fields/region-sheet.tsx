@@ -7,6 +7,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../../../i18n/use-language.ts';
+import {removeZhuyin} from '../../../i18n/zhuyin.ts';
 import {BottomSheet} from '../../../ui/bottom-sheet.tsx';
 import {Button} from '../../../ui/button.tsx';
 import {ListRow} from '../../../ui/list-row.tsx';
@@ -30,6 +31,7 @@ interface RegionSheetProps extends RegionSelection {
 export function RegionSheet({region, address, onSelect, onClose}: RegionSheetProps): ReactElement {
   const {t} = useTranslation('noteEditor');
   const [searchText, setSearchText] = useState(region.city === null ? (parseAddress(address).district ?? '') : '');
+  const composedText = removeZhuyin(searchText);
   return (
     <BottomSheet title={t('region.label')} onClose={onClose}>
       <SearchField
@@ -39,10 +41,10 @@ export function RegionSheet({region, address, onSelect, onClose}: RegionSheetPro
         onChangeText={setSearchText}
       />
       <View style={styles.options}>
-        {searchText.trim() === '' ? (
+        {composedText === '' ? (
           <RegionBrowser region={region} onSelect={onSelect} />
         ) : (
-          <SearchResults searchText={searchText} onSelect={onSelect} />
+          <SearchResults searchText={composedText} onSelect={onSelect} />
         )}
       </View>
     </BottomSheet>

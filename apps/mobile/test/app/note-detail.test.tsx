@@ -156,6 +156,14 @@ describe('visibility', () => {
     await waitFor(async () => expect((await reader.getNote(note.id)).owner.displayName).toBe('First-time buyer'));
   });
 
+  test('says that publishing also reveals the comments', async () => {
+    await openOwnNote({});
+
+    await pressButton('Visibility: Private');
+
+    expect(screen.getByText(/^Everyone can see/)).toHaveTextContent(/comments/);
+  });
+
   test('says that a note is still public until the server has made it private', async () => {
     const owner = await createUser();
     await owner.createPublicNote({title: 'Park view'});

@@ -15,7 +15,7 @@ export const profile = defineMessages({
     publish: {
       title: 'Make this note public?',
       visible:
-        'Everyone can see its photos, price, scores, notes and agent rating, with the road and approximate location.',
+        'Everyone can see its photos, price, scores, notes, agent rating and comments, with the road and approximate location.',
       hidden: 'The house number in the address, the ad image, the checklist and private details stay yours alone.',
       confirm: 'Make public',
     },
@@ -69,7 +69,7 @@ export const profile = defineMessages({
     signedInWith: {apple: '以 Apple 帳號登入', google: '以 Google 帳戶登入'},
     publish: {
       title: '要公開這則筆記嗎？',
-      visible: '所有人都看得到照片、價格、評分、心得、對房仲或房東的評價，以及路名和大概位置。',
+      visible: '所有人都看得到照片、價格、評分、心得、對房仲或房東的評價、留言，以及路名和大概位置。',
       hidden: '地址的門牌號碼、廣告圖片、看屋檢查表和私人資料，只有你看得到。',
       confirm: '公開筆記',
     },

@@ -32,6 +32,16 @@ test('counts notes, public notes and likes received', async () => {
   ]);
 });
 
+test('counts a like that arrived while another tab was open', async () => {
+  await launchSignedIn(user);
+  await screen.findByText('=Park view');
+  await otherUser.likeNote(note.id);
+
+  await openTab('Profile');
+
+  expect(await screen.findByLabelText('Likes received: 1')).toBeOnTheScreen();
+});
+
 test('syncs the default visibility', async () => {
   await openProfile();
 

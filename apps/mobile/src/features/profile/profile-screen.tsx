@@ -16,6 +16,7 @@ import {ListRow} from '../../ui/list-row.tsx';
 import {SegmentedControl} from '../../ui/segmented-control.tsx';
 import {spacing} from '../../ui/tokens.ts';
 import {useLocalQuery} from '../account/account-context.ts';
+import {useSyncOnFocus} from '../account/use-sync-on-focus.ts';
 import {CostSettingsSheet} from '../costs/cost-settings-sheet.tsx';
 import {useOpenWebPage} from '../device/use-open-url.ts';
 import {useLocalWrite} from '../errors/use-local-write.ts';
@@ -34,6 +35,7 @@ export function ProfileScreen(): ReactElement {
   const signOut = useSignOut();
   const [isEditingCosts, setIsEditingCosts] = useState(false);
   const defaultVisibility = useLocalQuery(({settings}) => settings.getProfile().defaultVisibility);
+  useSyncOnFocus();
   return (
     <TabScreen title={t('common:tabs.profile')}>
       <ScrollView contentContainerStyle={[tabContentStyle, styles.content]}>

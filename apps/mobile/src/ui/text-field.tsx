@@ -1,4 +1,5 @@
 import {useEffect, useState, type ComponentRef, type ReactElement, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
 import {
   AccessibilityInfo,
   Platform,
@@ -28,6 +29,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 
 export function TextField(props: TextFieldProps): ReactElement {
   const {label, unit, action, multilineHeight = 144, hint, error, style, onFocus, onBlur, ...inputProps} = props;
+  const {t} = useTranslation();
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -42,6 +44,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           accessibilityHint={error ?? unit}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
+          // The numeric keypads of iOS have no return key. This adds a button that closes them.
+          inputAccessoryViewButtonLabel={t('done')}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

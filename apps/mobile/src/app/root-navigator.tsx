@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AdImportScreen} from '../features/ad-import/ad-import-screen.tsx';
+import {AdViewerScreen} from '../features/ad-import/ad-viewer-screen.tsx';
 import {CompareScreen} from '../features/compare/compare-screen.tsx';
 import {ComplexNotesScreen} from '../features/explore/complex-notes-screen.tsx';
 import {BlockedUsersScreen} from '../features/moderation/blocked-users-screen.tsx';
@@ -17,7 +18,7 @@ import {HomeTabs} from './home-tabs.tsx';
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator(): ReactElement {
-  const {t} = useTranslation(['common', 'compare', 'profile']);
+  const {t} = useTranslation(['common', 'adImport', 'compare', 'profile']);
   const {primary, background, surface, text, border, danger} = useColors();
   const theme: Theme = {
     dark: useIsDarkMode(),
@@ -39,6 +40,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Home" component={HomeTabs} options={{headerShown: false, title: t('appName')}} />
         <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
         <Stack.Screen name="AdImport" component={AdImportScreen} options={{title: t('importFromAd')}} />
+        <Stack.Screen
+          name="AdViewer"
+          component={AdViewerScreen}
+          options={{title: t('adImport:adImage'), animation: 'fade'}}
+        />
         <Stack.Screen name="NoteDetail" component={NoteDetailScreen} options={{title: ''}} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{animation: 'fade'}} />
         <Stack.Screen name="Compare" component={CompareScreen} options={{title: t('compare:title')}} />

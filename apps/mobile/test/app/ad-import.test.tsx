@@ -48,6 +48,22 @@ describe('from My Notes', () => {
     expect(await screen.findAllByText('from image')).toHaveLength(4);
   });
 
+  test('a tap on the ad opens it full screen', async () => {
+    await pressButton('Enlarge the ad');
+
+    expect(screen.getByLabelText('Ad image')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Area')).not.toBeOnTheScreen();
+  });
+
+  test('a correction is kept while the ad is enlarged', async () => {
+    await typeText('Area', '36');
+    await pressButton('Enlarge the ad');
+
+    await navigateBack();
+
+    expect(screen.getByLabelText('Area')).toHaveDisplayValue('36');
+  });
+
   test('a correction in the result reaches the editor without its mark', async () => {
     await typeText('Area', '36');
 

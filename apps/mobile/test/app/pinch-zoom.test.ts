@@ -1,4 +1,4 @@
-import {applyTouchMove, INITIAL_ZOOM, MAX_ZOOM_SCALE} from '../../src/features/note-detail/pinch-zoom.ts';
+import {applyTouchMove, INITIAL_ZOOM, MAX_ZOOM_SCALE} from '../../src/ui/pinch-zoom.ts';
 
 const VIEWPORT = {width: 400, height: 800};
 

@@ -46,7 +46,6 @@ export function ReviewStep({editorValues, listing, imageUri, onConfirm}: ReviewS
   const [filledValues] = useState(() => applyListingFields(editorValues, listing, {source, language}));
   const form = useNoteForm(filledValues);
   const hasCorrections = useWatch({control: form.control, compute: (values) => !isEqual(values, filledValues)});
-  const [isImageEnlarged, setIsImageEnlarged] = useState(false);
   const [isConfirmed, setIsConfirmed] = useState(false);
 
   usePreventRemove(hasCorrections, ({data: {action}}) => {
@@ -67,12 +66,8 @@ export function ReviewStep({editorValues, listing, imageUri, onConfirm}: ReviewS
     <FormProvider {...form}>
       <ScrollScreen>
         {imageUri !== null && (
-          <Touchable
-            aria-label={t('review.enlarge')}
-            aria-expanded={isImageEnlarged}
-            onPress={() => setIsImageEnlarged(!isImageEnlarged)}
-          >
-            <AdImage uri={imageUri} style={isImageEnlarged ? styles.enlargedImage : styles.image} />
+          <Touchable aria-label={t('review.enlarge')} onPress={() => navigation.navigate('AdViewer', {imageUri})}>
+            <AdImage uri={imageUri} style={styles.image} />
           </Touchable>
         )}
         <Text variant="callout" color="textSecondary">
@@ -96,6 +91,5 @@ export function ReviewStep({editorValues, listing, imageUri, onConfirm}: ReviewS
 
 const styles = StyleSheet.create({
   image: {height: 160},
-  enlargedImage: {aspectRatio: 3 / 5},
   footer: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
 });

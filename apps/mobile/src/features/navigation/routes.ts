@@ -21,6 +21,7 @@ export type RootStackParams = {
   };
   /** The editor passes its note and current values; without them the import starts a new note. */
   AdImport: {noteId: string; values: NoteFormValues} | undefined;
+  AdViewer: {imageUri: string};
   NoteDetail: {noteId: string};
   PhotoViewer: {noteId: string; photoIds: string[]; initialIndex: number};
   Compare: {noteIds: string[]};

@@ -2,10 +2,10 @@ import {useHeaderHeight} from '@react-navigation/elements';
 import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ZoomView} from '../../ui/zoom-view.tsx';
 import type {ScreenProps} from '../navigation/routes.ts';
 import {PhotoImage} from '../note-display/note-photo.tsx';
 import {PhotoPager} from './photo-pager.tsx';
-import {ZoomView} from './zoom-view.tsx';
 
 export function PhotoViewerScreen({route, navigation}: ScreenProps<'PhotoViewer'>): ReactElement {
   const {noteId, photoIds, initialIndex} = route.params;
@@ -28,15 +28,7 @@ export function PhotoViewerScreen({route, navigation}: ScreenProps<'PhotoViewer'
         onIndexChange={setCurrentIndex}
         renderPhoto={(photoId) => (
           <ZoomView viewport={{width, height}} onPagingBlockedChange={setIsPagingBlocked}>
-            <View style={styles.doubleResolution}>
-              <PhotoImage
-                noteId={noteId}
-                photoId={photoId}
-                size="full"
-                contentFit="contain"
-                accessibilityLabel={title}
-              />
-            </View>
+            <PhotoImage noteId={noteId} photoId={photoId} size="full" contentFit="contain" accessibilityLabel={title} />
           </ZoomView>
         )}
       />
@@ -46,6 +38,4 @@ export function PhotoViewerScreen({route, navigation}: ScreenProps<'PhotoViewer'
 
 const styles = StyleSheet.create({
   backdrop: {flex: 1, backgroundColor: 'black'},
-  // An image is decoded at its layout size, so twice the displayed size keeps its detail for zooming.
-  doubleResolution: {position: 'absolute', inset: '-50%', transform: [{scale: 0.5}]},
 });

@@ -7,14 +7,16 @@ interface ZoomViewProps {
   /** The size of the view, which starts directly under the screen's header. */
   viewport: {width: number; height: number};
   /** Android only. True while the view pans zoomed content, so that the enclosing pager must not scroll. */
-  onPagingBlockedChange(isPagingBlocked: boolean): void;
+  onPagingBlockedChange?(isPagingBlocked: boolean): void;
   children: ReactNode;
 }
 
 function ScrollZoomView({viewport, children}: ZoomViewProps): ReactElement {
   return (
     <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} alwaysBounceVertical={false}>
-      <View style={viewport}>{children}</View>
+      <View style={viewport}>
+        <View style={styles.doubleResolution}>{children}</View>
+      </View>
     </ScrollView>
   );
 }
@@ -47,20 +49,22 @@ function ResponderZoomView({viewport, onPagingBlockedChange, children}: ZoomView
       onResponderStart={recordTouches}
       onResponderMove={moveContent}
       onResponderEnd={recordTouches}
-      onResponderRelease={() => onPagingBlockedChange(isZoomed)}
-      onResponderTerminate={() => onPagingBlockedChange(isZoomed)}
+      onResponderRelease={() => onPagingBlockedChange?.(isZoomed)}
+      onResponderTerminate={() => onPagingBlockedChange?.(isZoomed)}
       style={styles.clip}
     >
       <View style={[viewport, {transform: [{translateX: zoom.x}, {translateY: zoom.y}, {scale: zoom.scale}]}]}>
-        {children}
+        <View style={styles.doubleResolution}>{children}</View>
       </View>
     </View>
   );
 }
 
-/** Zooms by pinching. Scroll views do that natively only on iOS. */
+/** Zooms an image by pinching. Scroll views do that natively only on iOS. */
 export const ZoomView = Platform.OS === 'ios' ? ScrollZoomView : ResponderZoomView;
 
 const styles = StyleSheet.create({
   clip: {overflow: 'hidden'},
+  // An image is decoded at its layout size, so twice the displayed size keeps its detail for zooming.
+  doubleResolution: {position: 'absolute', inset: '-50%', transform: [{scale: 0.5}]},
 });

@@ -1,6 +1,6 @@
 import {normalizeAdText} from './ad-text.ts';
 import {findNeighbor, isSameColumn, measureGap, sortInReadingOrder} from './cell-geometry.ts';
-import {COST_ROLES, findLabels, isValueOfRole, type Label} from './labels.ts';
+import {COST_ROLES, findLabels, isValueOfRole, type Label, type LabelRole} from './labels.ts';
 import type {TextBox, TextLine} from './listing-fields.ts';
 
 /** Characters past this count are ignored. A whole listing page has about 5,000. */
@@ -20,6 +20,7 @@ type Continuation = readonly [endPattern: RegExp, startPattern: RegExp];
 
 const MIN_CONFIDENCE = 0.5;
 const MAX_COST_SIZE_RATIO = 1.6;
+const TAG_ROLES: readonly LabelRole[] = ['otherAmount', 'managementFee', 'parking'];
 
 // Gaps are in text heights.
 const MAX_UNIT_GAP = 8;
@@ -210,7 +211,7 @@ function listStackedNeighbors(fragments: Fragment[], index: number, label: Label
 
 /** A cost is never in much larger text than its label; that is the price beside a tag such as 車位. */
 function isHeadlineBesideTag(value: Fragment, tag: Fragment, {role}: Label): boolean {
-  return role !== 'unitPrice' && COST_ROLES.includes(role) && value.box.height > MAX_COST_SIZE_RATIO * tag.box.height;
+  return TAG_ROLES.includes(role) && value.box.height > MAX_COST_SIZE_RATIO * tag.box.height;
 }
 
 function isUnlabeledValue(text: string, label: Label): boolean {

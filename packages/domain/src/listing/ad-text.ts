@@ -36,6 +36,8 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=(?<![\d,./])\d{1,3}),[ ,](?=\d{3}(?!\d))/g, ','],
   [/(?<=[^\d.]\d|\d\d) ?\. (?=\d{1,3} ?[坪年萬])/g, '.'],
   [/(?<=\d ?)[圷呯抨評秤枰]|(?<=\d\.\d{1,3})平(?![方米面車])/g, '坪'],
+  // A struck-through price that lost its first digit.
+  [/^\D?,\d{3} ?萬/g, ''],
   // Other misreadings of blurred print.
   [/(?<!梧)棲(?=[層別高])|(?<=\d ?)棲|^棲$/g, '樓'],
   [/(?<=\d ?|^)禺/g, '萬'],

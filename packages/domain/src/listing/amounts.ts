@@ -20,7 +20,7 @@ export interface Amount {
 const DIGITS = '\\d{1,11}(?:[,.]\\d{1,4}){0,3}';
 // After digits, 萬 can also start a name such as 萬華 or 萬大路.
 const WAN = '萬(?!華(?!廈)|[芳隆里丹巒榮坪]|[\\u3400-\\u9FFF][路街])';
-const NUMERAL_END = '(?![\\d,.]|[房坪樓年分人f])';
+const NUMERAL_END = '(?![\\d,.萬房坪樓年分人f])';
 // The smaller terms after the multiplier of a rent, as in 1萬2千5, 1萬8,500 and 1w5.
 const RENT_REMAINDER = `(?:(?<=(?<![\\d,.])\\d{1,2}[萬w])(?:\\d千(?:\\d百?)?|\\d,?\\d{3}|\\d)${NUMERAL_END})?`;
 const THOUSANDS = `千(?:\\d百萬?|\\d${NUMERAL_END}|萬)?`;

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import type {AdCell} from './ad-cells.ts';
 import {isStandalone} from './candidates.ts';
 import {isSameColumn, isSameRow, listNearbyCells} from './cell-geometry.ts';
@@ -17,6 +18,8 @@ const HOME_FACT_PATTERN = new RegExp(
 const MIN_CARD_GAP_RATIO = 1.5;
 /** Detected boxes of equal text differ in height by up to this ratio. */
 const MAX_PRICE_HEIGHT_RATIO = 1.35;
+/** In text heights. A longer title moves the price of a card below that of the card beside it. */
+const MAX_PRICE_OFFSET = 2;
 
 /**
  * Keeps the first card of a list or carousel, so that a field that it lacks is not filled from the next card. Each
@@ -54,36 +57,51 @@ function isPriceOfOtherCard(price: PriceCandidate, other: PriceCandidate, nearby
     other.dealType === price.dealType &&
     isStandalone(otherMention) === isStandalone(mention) &&
     Math.max(box.height, otherBox.height) <= MAX_PRICE_HEIGHT_RATIO * Math.min(box.height, otherBox.height);
+  if (!isSameStyle || other.value === price.value) {
+    return false;
+  }
   const isAligned = isSameColumn(box, otherBox) || isSameRow(box, otherBox);
-  const isInOtherCard = other.amount.role === price.amount.role && !isPriceChange(price, other);
+  const hasSameRole = other.amount.role === price.amount.role;
+  if (hasSameRole && isAligned && !isPriceChange(price, other)) {
+    return true;
+  }
   // A table's header labels only the first row.
-  const isInOtherRow =
-    [price.amount.role, other.amount.role].includes(undefined) && areTableRows(box, otherBox, nearbyCells);
-  return isSameStyle && isAligned && other.value !== price.value && (isInOtherCard || isInOtherRow);
+  const isLabelOmitted = [price.amount.role, other.amount.role].includes(undefined);
+  return (hasSameRole || isLabelOmitted) && haveOwnFacts(box, otherBox, nearbyCells);
 }
 
-/** The prices of a table are as close together as an earlier and a current price, but their rows have like facts. */
-function areTableRows(first: TextBox, second: TextBox, nearbyCells: readonly AdCell[]): boolean {
-  const rows = [first, second].map((priceBox) => nearbyCells.filter(({box}) => isSameRow(box, priceBox)));
+/** The prices of a table or carousel can be as close as a price change, but each row or column repeats a fact. */
+function haveOwnFacts(first: TextBox, second: TextBox, nearbyCells: readonly AdCell[]): boolean {
+  const isStacked = isSameColumn(first, second);
+  const isInLine = isStacked ? isSameRow : isSameColumn;
+  const firstCells = nearbyCells.filter(({box}) => isInLine(box, first) && !isInLine(box, second));
+  const secondCells = nearbyCells.filter(({box}) => isInLine(box, second) && !isInLine(box, first));
   return (
-    !isSameRow(first, second) &&
-    CARD_FACT_PATTERNS.some((pattern) => rows.every((row) => countMatchingCells(row, pattern) > 0))
+    (isStacked || areSideBySide(first, second)) &&
+    CARD_FACT_PATTERNS.some(
+      (pattern) => countMatchingCells(firstCells, pattern) > 0 && countMatchingCells(secondCells, pattern) > 0,
+    )
   );
+}
+
+function areSideBySide(first: TextBox, second: TextBox): boolean {
+  return !isSameColumn(first, second) && Math.abs(first.top - second.top) <= MAX_PRICE_OFFSET * first.height;
 }
 
 /** `priceBoxes` is in reading order. */
 function findFirstCard(cells: readonly AdCell[], priceBoxes: readonly TextBox[]): {cells: AdCell[]; bottom: number} {
-  const [priceBox] = priceBoxes;
-  if (priceBox === undefined) {
+  const [topBox] = priceBoxes;
+  if (topBox === undefined) {
     return {cells: [], bottom: Infinity};
   }
+  const topRow = priceBoxes.filter((box) => box === topBox || areSideBySide(topBox, box));
+  const [priceBox = topBox, boxToRight] = sortBy(uniq(topRow), 'left');
   const boxBelow = priceBoxes.find((box) => box.top > priceBox.top && isSameColumn(priceBox, box));
-  const boxToRight = priceBoxes.find((box) => box.left > priceBox.left && isSameRow(priceBox, box));
   const bottom = boxBelow
     ? (findGapBetweenCards(cells, priceBox, boxBelow) ?? estimateCardEnd(cells, priceBox, boxBelow, 'top'))
     : Infinity;
   const right = boxToRight ? estimateCardEnd(cells, priceBox, boxToRight, 'left') : Infinity;
-  return {cells: cells.filter(({box}) => box.top <= bottom && box.left <= right), bottom};
+  return {cells: cells.filter(({box}) => box.top <= bottom && box.left + box.width / 2 <= right), bottom};
 }
 
 /** Returns the top of the highest gap between two prices, if it is clearly higher than the others. */

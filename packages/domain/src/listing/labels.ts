@@ -5,9 +5,11 @@ const LABEL_SOURCES = {
     '押金|保證金|訂金|斡旋金?|額外費用|其他費用|(?:水電|[水電雜]|瓦斯|網路|清潔|服務|仲介|垃圾|寵物|停車)費|第四臺|' +
     '自備款?|頭期款?|首付款?|[月年]付金?|月繳|月供|房貸|貸款|[可原]貸|(?:設定)?抵押|已繳|本息|租補後?|(?:租金|租屋)?補[貼助]後?(?:租金)?|預算|' +
     '成交(?:總價|行情|紀錄)?|實價(?:登錄)?|實登|行情|[估鑑出]價|收租|月收|年收|租金收[入益]|[直已下大狂]?降(?!價?[後至到為])價?|現省|' +
-    '折扣|價差|耗資|斥資|[增契]值?稅|獎金|總(?:費用|支出|成本)|(?<![\\d\\u3400-\\u9FFF])年租金?|[年季]繳|[一每]學期|' +
-    // Search settings, statistics and estimates.
-    '(?:最[低高]|平均|預[測估]|建議|合理|目標)(?:月?租金|[總售房]?價格?)|(?:租金|總價|價格)(?:[上下]限|中位數)',
+    '折扣|價差|耗資|斥資|[增契]值?稅|獎金|總(?:費用|支出|成本)|(?<![\\d\\u3400-\\u9FFF])年租金?|[年季]繳|[一每]學期',
+  // Search settings, statistics and estimates.
+  statistic:
+    '(?:最[低高]|平均|預[測估]|建議|合理|目標)(?:月?租金|[總售房]?價格?)|(?:租金|總價|價格)(?:[上下]限|中位數)|' +
+    '總(?:物件|房源|筆)數?|(?:物件|房源)總?數量?',
   earlierPrice: '原(?:[售開總]?價|租金?)',
   managementFee: '管理費|管費|(?<=/)管理(?=:|$)',
   parking: '停?車位(?:售價|租金|費|資料|類型|型式|樓層|編號)?|車[庫坪]',
@@ -50,7 +52,7 @@ export interface Label {
 }
 
 /** Amounts of money other than the price. */
-export const COST_ROLES: readonly LabelRole[] = ['unitPrice', 'otherAmount', 'managementFee', 'parking'];
+export const COST_ROLES: readonly LabelRole[] = ['unitPrice', 'otherAmount', 'statistic', 'managementFee', 'parking'];
 
 export const AREA_ROLES: readonly LabelRole[] = [
   'totalArea',
@@ -115,6 +117,7 @@ export function isValueOfRole(text: string, role: LabelRole): boolean {
     case 'otherAmount':
       return AMOUNT_VALUE_PATTERN.test(text) || DURATION_VALUE_PATTERN.test(text);
     case 'unitPrice':
+    case 'statistic':
     case 'earlierPrice':
     case 'managementFee':
     case 'salePrice':

@@ -68,6 +68,37 @@ test('does not take the second row of a table for a reduced price', () => {
   expect(extractListingFromText('租金\t樓層\n18000\t2F/5F\n17000\t6F/7F').price).toBe(18_000);
 });
 
+test.each([
+  ['close beside it', 60],
+  ['higher', 35],
+])('keeps the left card of a carousel whose next price is %s', (_position, top) => {
+  const lines = createLines(['18,000元/月', 0, 60], ['8坪', 0, 90], ['17,000元/月', 200, top], ['12坪', 200, top + 30]);
+
+  expect(extractListing(lines)).toMatchObject({price: 18_000, areaPing: 8});
+});
+
+test('takes no floor from the next card when an icon indents its price', () => {
+  const lines = createLines(['18,000元/月', 0, 0], ['8坪', 0, 30], ['27,000元/月', 330, 0], ['12坪 3F/5F', 300, 30]);
+
+  expect(extractListing(lines).floor).toBeNull();
+});
+
+test('ignores the statistics above a list', () => {
+  const lines = createLines(
+    ['總物件', 0, 0],
+    ['5,120', 0, 24, 40],
+    ['平均租金', 300, 0],
+    ['$21,400', 300, 24, 40],
+    ['$18,000', 0, 200],
+  );
+
+  expect(extractListing(lines).price).toBe(18_000);
+});
+
+test('ignores a search filter whose options are separate cells', () => {
+  expect(extractListingFromText('位置\t不限\t中正區\n18,000元/月').district).toBeNull();
+});
+
 test('separates cards that have no area', () => {
   const lines = createList(['永和區-中正路', '18,000元/月'], ['採光三房 5樓', '板橋區-文化路', '23,000元/月']);
 

@@ -117,6 +117,18 @@ test('ignores recommended listings below the main one', () => {
   expect(extractListing(lines)).toMatchObject({price: 18_000, district: null, floor: null});
 });
 
+test('reads a price that ends just left of a sidebar of other homes', () => {
+  const lines = createLines(
+    ['5000元以下', 0, 0],
+    ['精選推薦', 900, 40],
+    ['8坪', 0, 80],
+    ['18,000元/月', 700, 80],
+    ['9,000元/月', 900, 300],
+  );
+
+  expect(extractListing(lines).price).toBe(18_000);
+});
+
 test('reads past a tab that is named like a section of other homes', () => {
   const lines = createLines(['2,980萬 35.2坪', 0, 0], ['特色', 0, 60], ['實價登錄', 100, 60], ['樓層 6/14', 0, 120]);
 

@@ -13,6 +13,7 @@ test.each([
   ['水岸PARK19F/22F', {floor: null, totalFloors: 22}],
   ['林口區-文化 一路', {address: '新北市林口區文化一路'}],
   ['2房1廳1衛.21.5坪.4F/7F', {areaPing: 21.5, floor: 4, totalFloors: 7}],
+  ['士,520萬 1,460萬', {price: 14_600_000}],
   ['2.980萬', {price: 29_800_000}],
   ['总价2980万 权状35,2坪 屋龄5年', {price: 29_800_000, areaPing: 35.2, buildingAgeYears: 5}],
   ['35. 2坪', {areaPing: 35.2}],

@@ -1,10 +1,12 @@
 import {changesPageSchema, type Change} from '@viewing-notes/domain/api/changes';
 import type {OwnNote} from '@viewing-notes/domain/api/notes';
 import type {Save} from '@viewing-notes/domain/api/saves';
+import isEqual from 'lodash/isEqual.js';
 import type {AccountContext} from '../account-context.ts';
 import type {Database} from '../database/database.ts';
+import {saveConflictDraft} from '../drafts/recovery-drafts.ts';
 import {INITIAL_SERVER_STATE, readNote, writeNote} from '../notes/note-rows.ts';
-import {findEntry} from '../outbox/outbox-rows.ts';
+import {findEntry, insertEntry} from '../outbox/outbox-rows.ts';
 import {deleteSaveRow, readSave, writeSave} from '../saves/save-rows.ts';
 import {readSetting, writeSetting} from '../settings/setting-rows.ts';
 import {applyNoteTombstone, toNoteContent, toServerState} from './apply-server-note.ts';
@@ -48,23 +50,39 @@ function applyNote(database: Database, serverNote: OwnNote): void {
     return;
   }
   const note = readNote(database, serverNote.id);
-  writeNote(database, {
+  const pulledNote = {
     id: serverNote.id,
     // A note recorded offline keeps the time of its recording, so that My Notes does not reorder while it syncs.
     createdAt: note?.createdAt ?? serverNote.createdAt,
     content: note && findEntry(database, note.id, 'content') ? note.content : toNoteContent(serverNote),
     serverState: toServerState(serverNote, note?.serverState ?? INITIAL_SERVER_STATE),
-  });
+  };
+  // A lower revision means that the server was restored from a backup, which lacks this device's version.
+  if (note && serverNote.revision < note.serverState.revision && !isEqual(pulledNote.content, note.content)) {
+    saveConflictDraft(database, pulledNote, note.content);
+  }
+  writeNote(database, pulledNote);
 }
 
 export function applySave(database: Database, noteId: string, serverSave: Save | null): void {
   if (findEntry(database, noteId, 'save_removal')) {
     return;
   }
+  if (serverSave) {
+    enqueueMemoLostInRestore(database, serverSave);
+  }
   const editedSave = findEntry(database, noteId, 'save') && readSave(database, noteId);
   if (serverSave) {
     writeSave(database, {...serverSave, memo: (editedSave ?? serverSave).memo});
   } else if (!editedSave) {
     deleteSaveRow(database, noteId);
+  }
+}
+
+/** Sends the memo again when its revision is ahead of the server's. The resulting conflict merges the two versions. */
+function enqueueMemoLostInRestore(database: Database, {noteId, revision}: Save): void {
+  const save = readSave(database, noteId);
+  if (save && revision < save.revision && !findEntry(database, noteId, 'save')) {
+    insertEntry(database, noteId, 'save', {baseRevision: save.revision, baseValue: save.memo, sent: null});
   }
 }

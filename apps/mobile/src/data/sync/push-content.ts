@@ -64,7 +64,9 @@ function rebaseNote(
 ): void {
   const serverContent = toNoteContent(serverNote);
   const versions = {base: baseContent, local: note.content, remote: serverContent};
-  const mergedContent = mergeNoteContent(versions);
+  // A restored backup does not descend from baseContent, so a merge would revert every edit since the backup.
+  const isRestored = serverNote.revision < entry.data.baseRevision;
+  const mergedContent = isRestored ? null : mergeNoteContent(versions);
   const content = mergedContent ?? serverContent;
   const rebasedNote = {...note, content, serverState: toServerState(serverNote, note.serverState)};
   if (isEqual(content, serverContent)) {

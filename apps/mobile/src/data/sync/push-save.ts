@@ -51,7 +51,9 @@ function rebaseSave(
     keepSaveWithMemo(database, {...entry, data: NEW_SAVE_DATA}, {...save, revision: 0});
     return;
   }
-  const memo = mergeText({base: baseMemo, local: save.memo, remote: serverSave.memo});
+  // A restored backup does not descend from baseMemo. An empty base keeps the lines of both versions.
+  const isRestored = serverSave.revision < entry.data.baseRevision;
+  const memo = mergeText({base: isRestored ? '' : baseMemo, local: save.memo, remote: serverSave.memo});
   if (memo === serverSave.memo) {
     deleteEntry(database, entry.id);
   } else {

@@ -69,6 +69,8 @@ export interface PhotoStore {
 export interface SaveStore {
   /** Newest first. */
   listSavedNoteIds(): string[];
+  /** Counts the saves whose note can still be read. */
+  countAvailableSaves(): number;
   getSave(noteId: string): LocalSave | null;
   /** `note` is null for the user's own note. */
   addSave(noteId: string, note: PublicNote | null): void;

@@ -63,6 +63,16 @@ test('acceptance check 8: a note turned private is no longer available in Saved,
   expect(screen.queryByText('Park view')).toBeNull();
 });
 
+test('offers no Compare when only one saved note is available', async () => {
+  const withdrawnNote = await owner.createPublicNote();
+  await reader.saveNote(withdrawnNote.id, {memo: ''});
+  await owner.setVisibility(withdrawnNote.id, 'private');
+
+  await openSavedWithMemo('');
+
+  expect(screen.queryByRole('button', {name: 'Compare'})).toBeNull();
+});
+
 test('syncs a memo that was written offline', async () => {
   const services = await openSavedWithMemo('');
   services.network.setOnline(false);

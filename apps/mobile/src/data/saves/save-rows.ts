@@ -6,6 +6,13 @@ export function listSavedNoteIds(database: Database): string[] {
   return rows.map((row) => row.note_id);
 }
 
+export function countAvailableSaves(database: Database): number {
+  const [row] = database.selectRows<{save_count: number}>(
+    "SELECT count(*) AS save_count FROM saves WHERE note_json <> 'null' OR note_id IN (SELECT id FROM notes)",
+  );
+  return row?.save_count ?? 0;
+}
+
 /** `memo` is the local text. `revision` is the server's, and 0 until the server is known to have the save. */
 export function readSave(database: Database, noteId: string): Save | null {
   const [row] = database.selectRows<{created_at: string; revision: number; memo: string; note_json: string}>(

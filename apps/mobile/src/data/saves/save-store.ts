@@ -9,7 +9,7 @@ import type {Database} from '../database/database.ts';
 import type {LocalSave} from '../local-records.ts';
 import {readNote} from '../notes/note-rows.ts';
 import {deleteEntries, findEntry, insertEntry, updateEntry} from '../outbox/outbox-rows.ts';
-import {deleteSaveRow, listSavedNoteIds, readSave, writeSave} from './save-rows.ts';
+import {countAvailableSaves, deleteSaveRow, listSavedNoteIds, readSave, writeSave} from './save-rows.ts';
 
 export function createSaveStore(context: AccountContext, requestSync: () => void): SaveStore {
   const {database} = context;
@@ -21,6 +21,7 @@ export function createSaveStore(context: AccountContext, requestSync: () => void
 
   return {
     listSavedNoteIds: () => listSavedNoteIds(database),
+    countAvailableSaves: () => countAvailableSaves(database),
     getSave: (noteId) => getLocalSave(context, noteId),
     addSave(noteId, note) {
       if (!readSave(database, noteId)) {

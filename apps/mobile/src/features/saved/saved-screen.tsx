@@ -16,6 +16,7 @@ export function SavedScreen(): ReactElement {
   const {t} = useTranslation(['community', 'common']);
   const navigation = useRootNavigation();
   const noteIds = useLocalQuery(({saves}) => saves.listSavedNoteIds());
+  const canCompare = useLocalQuery(({saves}) => saves.countAvailableSaves() >= COMPARED_NOTE_RANGE.min);
   return (
     <MemoSheetProvider>
       <NoteListScreen
@@ -23,7 +24,7 @@ export function SavedScreen(): ReactElement {
         noteIds={noteIds}
         CardComponent={SavedCard}
         estimatedCardHeight={ESTIMATED_CARD_HEIGHT}
-        canCompare={noteIds.length >= COMPARED_NOTE_RANGE.min}
+        canCompare={canCompare}
         emptyState={
           <EmptyState icon={Bookmark} title={t('emptySaved.title')} message={t('emptySaved.message')}>
             <Button

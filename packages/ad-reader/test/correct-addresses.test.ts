@@ -45,6 +45,12 @@ test('reads road names with a BOM, padded district names and 台', async () => {
   expect(await readRoadNames(dirname(csvPath))).toEqual(new Map([['臺中市西區', new Set(['臺灣大道'])]]));
 });
 
+test('reads a padded road name with a compatibility ideograph', async () => {
+  const csvPath = writeTemporaryFile('road-names.csv', 'city,site_id,road\n臺中市,臺中市西區,\u3000\u2f24同街\n');
+
+  expect(await readRoadNames(dirname(csvPath))).toEqual(new Map([['臺中市西區', new Set(['大同街'])]]));
+});
+
 test('keeps a confidently read road that the list lacks', () => {
   expect(correctLine('大安區', {湖: 0.9995, 潮: 0.0005}, '州街')).toBe('大安區湖州街');
 });

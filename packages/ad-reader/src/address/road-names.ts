@@ -15,7 +15,9 @@ export async function readRoadNames(openDataDirectory: string): Promise<RoadName
   for (const row of parse<{site_id: string; road: string}>(await readFile(csvPath), {bom: true, columns: true})) {
     // The publisher pads two-character district names with an ideographic space.
     const districtName = normalizeRegionName(row.site_id.replace(/\s/g, ''));
-    roadNames.set(districtName, (roadNames.get(districtName) ?? new Set<string>()).add(normalizeRegionName(row.road)));
+    // Some roads are written with compatibility ideographs, which the recognizer never returns.
+    const road = normalizeRegionName(row.road.normalize('NFKC').trim());
+    roadNames.set(districtName, (roadNames.get(districtName) ?? new Set<string>()).add(road));
   }
   return roadNames;
 }

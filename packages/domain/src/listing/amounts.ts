@@ -20,9 +20,12 @@ export interface Amount {
 const DIGITS = '\\d{1,11}(?:[,.]\\d{1,4}){0,3}';
 // After digits, 萬 can also start a name such as 萬華 or 萬大路.
 const WAN = '萬(?!華(?!廈)|[芳隆里丹巒榮坪]|[\\u3400-\\u9FFF][路街])';
-const NUMERAL_END = '(?![\\d,.萬房坪樓年分人f])';
+const NUMERAL_END = '(?![\\d,.萬房廳衛坪樓年個分人f])';
 // The smaller terms after the multiplier of a rent, as in 1萬2千5, 1萬8,500 and 1w5.
-const RENT_REMAINDER = `(?:(?<=(?<![\\d,.])\\d{1,2}[萬w])(?:\\d千(?:\\d百?)?|\\d,?\\d{3}|\\d)${NUMERAL_END})?`;
+const JOINED_REMAINDER = `(?<=(?<![\\d,.])\\d{1,2}[萬w])(?:\\d千(?:\\d百?)?|\\d,?\\d{3}|\\d)${NUMERAL_END}`;
+// Some writers put spaces around every number, as in 2 萬 8. A number with another unit starts the next item.
+const SPACED_REMAINDER = '(?<=(?<![\\d,.])\\d{1,2} 萬) (?:\\d ?千|\\d,?\\d{3}|\\d)(?= ?(?:$|[元含(|、。]|,\\D|/ ?月))';
+const RENT_REMAINDER = `(?:${JOINED_REMAINDER}|${SPACED_REMAINDER})?`;
 const THOUSANDS = `千(?:\\d百萬?|\\d${NUMERAL_END}|萬)?`;
 const ARABIC_NUMERAL = `${DIGITS}(?: ?億(?: ?${DIGITS} ?萬)?|(?: ?${WAN}|w(?![a-z]))${RENT_REMAINDER}|${THOUSANDS}|k(?![a-z]))?`;
 const CHINESE_NUMERAL = '[一二兩三四五六七八九十]{1,3}[萬千][零一二兩三四五六七八九十百千萬]{0,7}(?![房廳])';

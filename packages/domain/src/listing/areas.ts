@@ -63,7 +63,7 @@ function isOutdoorSpace({textAfter}: Mention, areaPing: number): boolean {
 
 /** The name of a part can start the next item or describe the home, as in 8坪 陽臺, 8坪陽臺套房 and 8坪(陽臺另計). */
 function findAreaLabel({label, trailingLabel, textAfter}: Mention): Label | undefined {
-  const isNextItem = /^ [^(]|^陽臺.{0,2}房|^\(..另/.test(textAfter) && trailingLabel?.role !== 'totalArea';
+  const isNextItem = /^ [^(]|^陽臺(?:.{0,2}房|獨)|^\(..另/.test(textAfter) && trailingLabel?.role !== 'totalArea';
   return [label, isNextItem ? undefined : trailingLabel].find(
     (candidate) => candidate && AREA_ROLES.includes(candidate.role),
   );

@@ -29,9 +29,32 @@ test.each(['平均租金 21,000元/月', '最低租金：10000', '總費用 19,0
   },
 );
 
-test.each(['採光兩房 $19000→$17500', '租金 19,000 -> 17,500'])('reads the reduced rent of %s', (text) => {
+test.each([
+  '採光兩房 $19000→$17500',
+  '租金 19,000 -> 17,500',
+  '原價19000現在只要17500',
+  '原價19000 降到17500',
+  '原租19000優惠價17500',
+  '原價19000，只要17500',
+  '原本19000現在17500',
+  '租金19000改17500',
+])('reads the reduced rent of %s', (text) => {
   expect(extractListingFromText(text).price).toBe(17_500);
 });
+
+test.each(['租金 2 萬 8', '月租 2 萬 8 千，可短租', '租金 2 萬 8,000 元', '租金一個月28000'])(
+  'reads the rent of %s',
+  (text) => {
+    expect(extractListingFromText(text).price).toBe(28_000);
+  },
+);
+
+test.each(['租金 2 萬 3 房', '租金 2 萬 8 坪', '租金 2 萬 5/12F', '租金2萬2個月押金', '租金2萬1廳'])(
+  'keeps the next item of %s out of the rent',
+  (text) => {
+    expect(extractListingFromText(text).price).toBe(20_000);
+  },
+);
 
 test.each(['【大安】30坪 三房', '建物面積 19.5坪(不含公設)', '面積(不含車位) 22坪'])(
   'prefers the listed area to %s',

@@ -26,9 +26,12 @@ const JOINED_REMAINDER = `(?<=(?<![\\d,.])\\d{1,2}[萬w])(?:\\d千(?:\\d百?)?|\
 // Some writers put spaces around every number, as in 2 萬 8. A number with another unit starts the next item.
 const SPACED_REMAINDER = '(?<=(?<![\\d,.])\\d{1,2} 萬) (?:\\d ?千|\\d,?\\d{3}|\\d)(?= ?(?:$|[元含(|、。]|,\\D|/ ?月))';
 const RENT_REMAINDER = `(?:${JOINED_REMAINDER}|${SPACED_REMAINDER})?`;
-const THOUSANDS = `千(?:\\d百萬?|\\d${NUMERAL_END}|萬)?`;
-const ARABIC_NUMERAL = `${DIGITS}(?: ?億(?: ?${DIGITS} ?萬)?|(?: ?${WAN}|w(?![a-z]))${RENT_REMAINDER}|${THOUSANDS}|k(?![a-z]))?`;
-const CHINESE_NUMERAL = '[一二兩三四五六七八九十]{1,3}[萬千][零一二兩三四五六七八九十百千萬]{0,7}(?![房廳])';
+// The terms after 億, as in 1億2,450萬, 1億零800萬, 1億2千萬 and 1億2.
+const HUNDRED_MILLIONS = ` ?億(?: ?零?(?:\\d千(?:\\d百)?\\d{0,3}|\\d百|${DIGITS}) ?萬|(?:\\d,?\\d{3}|\\d千?)${NUMERAL_END})?`;
+const THOUSANDS = `千(?:(?:\\d百)?\\d{0,3}${WAN}|\\d百|\\d${NUMERAL_END})?`;
+const ARABIC_NUMERAL = `${DIGITS}(?:${HUNDRED_MILLIONS}|(?: ?${WAN}|w(?![a-z]))${RENT_REMAINDER}|${THOUSANDS}|k(?![a-z]))?`;
+const CHINESE_DIGIT = '[一二兩三四五六七八九十]';
+const CHINESE_NUMERAL = `(?:${CHINESE_DIGIT}百零?${CHINESE_DIGIT}{0,3}萬|${CHINESE_DIGIT}{1,3}[億萬千](?:${CHINESE_DIGIT}|[零百千萬]){0,8})(?![房廳])`;
 // nt$21,500元/月. The groups are the currency prefix, the numeral, the currency suffix and the monthly suffix.
 const AMOUNT_PATTERN = new RegExp(
   `((?:ntd?|twd)[ .]?\\$? ?|\\$ ?)?(?<!\\d[,.]?)(${ARABIC_NUMERAL}|${CHINESE_NUMERAL})( ?[元塊])?` +

@@ -47,11 +47,12 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // An area without a unit that ran into the next item, as in 28.153房 and 28.1510/15樓.
   [/(?<=\d\.\d{1,2})(?=[1-9]房)|(?<=\d\.\d\d)(?=[1-9]\d?(?:~\d{1,2})?[F樓]?\/\d)/g, ' '],
   // 廳 has so many strokes that small text loses it.
-  [/(?<=\d房\d)(?!室)[\u3400-\u9FFF]?(?=\d衛)/g, '廳'],
+  [/(?<=(?<!\d)\d房\d)(?!室)[\u3400-\u9FFF]?(?=\d衛)/g, '廳'],
   // 頂層加蓋 with one misread character.
   [/頂(?:[^樓層]加蓋|[樓層]加[^蓋](?=\/))/g, '頂層加蓋'],
-  // A basement written as 樓層 -1.
+  // A basement written as 樓層 -1, or as 地下室/5樓.
   [/(?<=樓[層別][ :]{1,2})-(?=[1-5])/g, 'B'],
+  [/地下室(?= ?\/ ?\d{1,2} ?[Ff樓])/g, 'B1'],
   // A middle dot or an ellipsis before a number is no decimal point.
   [/(?<=[F\u3400-\u9FFF])\.{1,6}(?=\d)/g, ' '],
   // An underline fills the space between a name and its floor, and is read as a dot.

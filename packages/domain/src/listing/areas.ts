@@ -12,9 +12,15 @@ export interface Area {
   label: Label | undefined;
 }
 
+const ARABIC_NUMERAL = '\\d{1,5}(?:[,.]\\d{1,4}){0,2}';
+// Two adjacent digits are an estimate, as in 七八坪, and the digit after 點 or 零 is a part of a longer numeral.
+const CHINESE_NUMERAL =
+  '(?<![一二兩三四五六七八九十廿卅百千零點])(?:[二三四五六七八九]?十[一二三四五六七八九]?|[一二兩三四五六七八九])(?=坪)';
 // 35.2坪, 九坪, 66m2. The groups are the numeral and its optional unit.
-const AREA_PATTERN =
-  /(?<![\d.li]|(?<![\d,])\d{1,3},)(\d{1,5}(?:[,.]\d{1,4}){0,2}|[一二兩三四五六七八九十][一二三四五六七八九十百]{0,4}(?=坪))( ?(?:坪|m2|平方公尺|平方米|平米|ping))?/g;
+const AREA_PATTERN = new RegExp(
+  `(?<![\\d.li]|(?<![\\d,])\\d{1,3},)(${ARABIC_NUMERAL}|${CHINESE_NUMERAL})( ?(?:坪|m2|平方公尺|平方米|平米|ping))?`,
+  'g',
+);
 // Ranges and lists describe several homes: 22~30坪, 26坪起, 28、35坪, 26/32/38坪.
 const RANGE_START_PATTERN = /^ ?[~\-至到、] ?\d[\d.]{0,6} ?坪|^起/;
 const LOWER_BOUND_PATTERN = /(?<![\d,./])([\d.]{1,6}) ?坪? ?[~\-至到] ?$/;

@@ -11,7 +11,7 @@ export function extractManagementFee(amounts: readonly Amount[], adText: string)
   const candidates = amounts
     .filter(({role, mention}) => role === 'managementFee' && !/(?<!不)[含包]管/.test(mention.textBefore))
     .filter(({value, isRangeEnd}) => isInRange(value, PLAUSIBLE_MANAGEMENT_FEES) && !isRangeEnd)
-    .filter(({mention}) => !/(?:[季年]繳?|每坪)[ :約)]{0,3}$/.test(mention.textBefore))
+    .filter(({mention}) => !/(?:[季年]繳?|每坪|[兩二三]個月)[ :約)]{0,3}$/.test(mention.textBefore))
     .map(({value, mention}) => ({value: Math.round(value), score: mention.label === undefined ? 0 : 1}));
   return selectBestValue(candidates) ?? (NO_MANAGEMENT_FEE_PATTERN.test(adText) ? 0 : null);
 }

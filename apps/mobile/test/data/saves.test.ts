@@ -100,9 +100,9 @@ describe('a new save', () => {
 });
 
 describe.each([
-  {action: 'addSave', wasSaved: false, expectedCount: 2},
-  {action: 'removeSave', wasSaved: true, expectedCount: 1},
-])("the owner's $action on a note that a reader has saved", ({action, wasSaved, expectedCount}) => {
+  {action: 'addSave', route: PUT_SAVE, wasSaved: false, expectedCount: 2},
+  {action: 'removeSave', route: DELETE_SAVE, wasSaved: true, expectedCount: 1},
+])("the owner's $action on a note that a reader has saved", ({action, route, wasSaved, expectedCount}) => {
   async function startWithOwnNote() {
     const {phone, owner} = await startPhone();
     const {id: noteId} = await owner.createPublicNote();
@@ -129,6 +129,20 @@ describe.each([
 
     phone.account.saves[action](noteId, null);
     await phone.waitUntilIdle();
+
+    expect(phone.getNote(noteId).saveCount).toBe(expectedCount);
+  });
+
+  test('is counted once when a pull precedes its acknowledgement', async () => {
+    const {phone, noteId} = await startWithOwnNote();
+    interceptOnce(phone.network, route, async (_request, forwardRequest) => {
+      await forwardRequest();
+      return createHtmlResponse(504);
+    });
+    phone.account.saves[action](noteId, null);
+    await phone.waitUntilIdle();
+
+    await phone.syncFully();
 
     expect(phone.getNote(noteId).saveCount).toBe(expectedCount);
   });

@@ -6,7 +6,7 @@ import type {AccountContext} from '../account-context.ts';
 import type {Database} from '../database/database.ts';
 import {saveConflictDraft} from '../drafts/recovery-drafts.ts';
 import {INITIAL_SERVER_STATE, readNote, writeNote} from '../notes/note-rows.ts';
-import {findEntry, insertEntry} from '../outbox/outbox-rows.ts';
+import {deleteEntry, findEntry, insertEntry} from '../outbox/outbox-rows.ts';
 import {deleteSaveRow, readSave, writeSave} from '../saves/save-rows.ts';
 import {readSetting, writeSetting} from '../settings/setting-rows.ts';
 import {applyNoteTombstone, toNoteContent, toServerState} from './apply-server-note.ts';
@@ -65,7 +65,12 @@ function applyNote(database: Database, serverNote: OwnNote): void {
 }
 
 export function applySave(database: Database, noteId: string, serverSave: Save | null): void {
-  if (findEntry(database, noteId, 'save_removal')) {
+  const removal = findEntry(database, noteId, 'save_removal');
+  if (removal) {
+    // The pulled save count already excludes the save, and a later acknowledgement would subtract it again.
+    if (!serverSave && removal.data.baseRevision > 0) {
+      deleteEntry(database, removal.id);
+    }
     return;
   }
   if (serverSave) {

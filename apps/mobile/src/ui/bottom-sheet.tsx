@@ -15,7 +15,10 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** Visible while mounted. iOS presents one modal at a time, so open pickers and dialogs before unmounting it. */
+/**
+ * Visible while mounted. iOS presents one modal at a time, so open pickers and dialogs before unmounting it. An
+ * enclosing ScrollView needs `keyboardShouldPersistTaps`, or it captures the sheet's taps while the keyboard is open.
+ */
 export function BottomSheet({title, onClose, children}: BottomSheetProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor, within} from '@testing-library/react-native';
 import {parse} from 'csv-parse/sync';
 import {openTab, pressButton, pressControl, setUpAppTests, typeText} from '../support/app-harness.tsx';
 import {readSampleImage} from '../support/sample-image.ts';
@@ -58,6 +58,17 @@ test('edits the display name', async () => {
   await pressButton('Use this name');
 
   await waitFor(async () => expect((await otherUser.getNote(note.id)).owner.displayName).toBe('小資看房'));
+});
+
+test('no scroll view captures a tap on the display name sheet to dismiss the keyboard', async () => {
+  await openProfile();
+
+  await pressButton('Edit display name');
+
+  const enclosingScrollViews = screen.container.queryAll(
+    (element) => element.type === 'RCTScrollView' && within(element).queryByText('Use this name') !== null,
+  );
+  expect(enclosingScrollViews.map(({props}) => props.keyboardShouldPersistTaps)).toEqual(['handled', 'handled']);
 });
 
 test('uploads an avatar', async () => {

@@ -38,7 +38,7 @@ export function ProfileScreen(): ReactElement {
   useSyncOnFocus();
   return (
     <TabScreen title={t('common:tabs.profile')}>
-      <ScrollView contentContainerStyle={[tabContentStyle, styles.content]}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[tabContentStyle, styles.content]}>
         <ProfileHeader />
         <Card title={t('defaultVisibility')}>
           <SegmentedControl

@@ -15,6 +15,8 @@ const VARIANT_COLORS = {
   text: {background: null, foreground: 'primary'},
 } as const satisfies Record<string, {background: ColorName | null; foreground: ColorName}>;
 
+const LIMITED_SPACE_MAX_FONT_SCALE = 1.5;
+
 interface ButtonProps {
   label: string;
   onPress(): void;
@@ -23,6 +25,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   isBusy?: boolean;
   accessibilityHint?: string;
+  /** Set in a native header, whose height does not grow with the font scale. */
+  isInHeader?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,10 +39,12 @@ export function Button(props: ButtonProps): ReactElement {
     isDisabled = false,
     isBusy = false,
     accessibilityHint,
+    isInHeader = false,
     style,
   } = props;
   const colors = useColors();
   const {background, foreground} = VARIANT_COLORS[variant];
+  const hasLimitedSpace = isInHeader || variant === 'floating';
   return (
     <Touchable
       onPress={() => onPress()}
@@ -57,7 +63,8 @@ export function Button(props: ButtonProps): ReactElement {
       <Text
         variant="heading"
         color={foreground}
-        numberOfLines={variant === 'floating' ? 1 : undefined}
+        numberOfLines={hasLimitedSpace ? 1 : undefined}
+        maxFontSizeMultiplier={hasLimitedSpace ? LIMITED_SPACE_MAX_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

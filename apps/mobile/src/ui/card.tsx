@@ -18,7 +18,7 @@ export function Card({title, accessory, style, children}: CardProps): ReactEleme
     <View style={[styles.card, style]}>
       {title !== undefined && (
         <View style={styles.header}>
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" style={styles.title}>
             {title}
           </Text>
           {accessory}
@@ -45,4 +45,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  title: {flexShrink: 1},
 }));

@@ -43,7 +43,7 @@ export function SegmentedControl<Value>({label, options, value, onChange}: Segme
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: {flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.muted},
+  track: {flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control, backgroundColor: colors.muted},
   touchTarget: {flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: SEGMENT_INSET},
   segment: {
     flexGrow: 1,

@@ -19,13 +19,20 @@ const LINE_BREAK_PATTERN = /(?<=,)(?=\d{3},\d{3}(?!,))|(?=\/mo)/g;
 const ZERO_WIDTH_SPACE = '\u200B';
 
 /** The title row is sticky, so its flag remains visible beside the scores. */
-export function TitleCell({note: {id, home, redFlags}}: {note: ComparedNote}): ReactElement {
+export function TitleCell({note, maxFontScale}: {note: ComparedNote; maxFontScale: number}): ReactElement {
+  const {id, home, redFlags} = note;
   const styles = useStyles();
   const navigation = useRootNavigation();
   return (
     <Touchable onPress={() => navigation.navigate('NoteDetail', {noteId: id})} style={styles.titleCell}>
       {redFlags.length > 0 && <Icon icon={Flag} size={10} color="danger" isFilled />}
-      <Text variant="label" color={redFlags.length > 0 ? 'danger' : 'text'} numberOfLines={2} style={styles.text}>
+      <Text
+        variant="label"
+        color={redFlags.length > 0 ? 'danger' : 'text'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.text}
+      >
         {home.title}
       </Text>
     </Touchable>

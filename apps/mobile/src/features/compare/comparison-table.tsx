@@ -37,7 +37,7 @@ export function ComparisonTable({notes, rows}: Comparison): ReactElement {
         <View style={styles.divider}>
           <TableRow labelWidth={labelWidth}>
             {notes.map((note) => (
-              <TitleCell key={note.id} note={note} />
+              <TitleCell key={note.id} note={note} maxFontScale={maxFontScale} />
             ))}
           </TableRow>
         </View>

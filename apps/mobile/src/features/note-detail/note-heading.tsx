@@ -22,7 +22,7 @@ export function NoteHeading({home, accessory}: {home: HomeDescription; accessory
       <View style={styles.priceRow}>
         {home.price !== null && <PriceText price={home.price} dealType={home.dealType} variant="largeTitle" />}
         {pricePerPingText !== null && (
-          <Text variant="callout" color="price">
+          <Text variant="callout" color="price" style={styles.pricePerPing}>
             {pricePerPingText}
           </Text>
         )}
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   title: {flex: 1},
   priceRow: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.md},
+  pricePerPing: {flexShrink: 1},
 });

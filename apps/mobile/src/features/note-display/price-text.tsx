@@ -1,9 +1,10 @@
 import {formatPriceParts} from '@viewing-notes/domain/format/format-price';
 import type {DealType} from '@viewing-notes/domain/notes/note-enums';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {Text as NativeText, StyleSheet} from 'react-native';
 import {useLanguage} from '../../i18n/use-language.ts';
 import {Text} from '../../ui/text.tsx';
+import {typography} from '../../ui/tokens.ts';
 
 // Within these limits, an amount fits on one line of a card at 320 points.
 const MAX_LARGE_AMOUNT_LENGTH = 12;
@@ -25,13 +26,13 @@ export function PriceText({price, dealType, variant = 'title'}: PriceTextProps):
       style={styles.price}
     >
       {amount}
-      <Text variant="callout" color="price">
-        {unit}
-      </Text>
+      <NativeText style={styles.unit}>{unit}</NativeText>
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
   price: {flexShrink: 1},
+  // Android applies a nested lineHeight to the whole paragraph, where the unit's would clip the amount.
+  unit: {fontSize: typography.callout.fontSize, fontWeight: typography.callout.fontWeight},
 });

@@ -15,8 +15,10 @@ export function useEditorHeader({isNewNote, isSaveDisabled, onSave}: EditorHeade
   useLayoutEffect(() => {
     navigation.setOptions({
       title: isNewNote ? t('newNote') : t('noteEditor:editTitle'),
-      headerLeft: () => <Button variant="text" label={t('cancel')} onPress={navigation.goBack} />,
-      headerRight: () => <Button variant="text" label={t('save')} isDisabled={isSaveDisabled} onPress={onSave} />,
+      headerLeft: () => <Button variant="text" isInHeader label={t('cancel')} onPress={navigation.goBack} />,
+      headerRight: () => (
+        <Button variant="text" isInHeader label={t('save')} isDisabled={isSaveDisabled} onPress={onSave} />
+      ),
     });
   }, [isNewNote, isSaveDisabled, navigation, onSave, t]);
 }

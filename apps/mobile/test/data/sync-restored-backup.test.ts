@@ -30,7 +30,10 @@ describe('a note edited since the backup', () => {
     const photo = await phone.addPhoto();
     phone.editNote(noteId, {notes: 'After', photos: [photo]});
     await phone.waitUntilIdle();
-    await runSql("UPDATE notes SET notes = 'Before', photos = '[]', revision = 1 WHERE id = $1", [noteId]);
+    await runSql(
+      "UPDATE notes SET notes = 'Before', photos = '[]', revision = 1, visibility_revision = 10000 WHERE id = $1",
+      [noteId],
+    );
     return {phone, owner, noteId, photo};
   }
 
@@ -49,6 +52,15 @@ describe('a note edited since the backup', () => {
     await phone.waitUntilIdle();
 
     expect(phone.account.drafts.listDrafts()).toMatchObject([{noteId, values: {title: 'Edited', notes: 'After'}}]);
+  });
+
+  test("is not published with the backup's text", async () => {
+    const {phone, owner, noteId} = await startWithRestoredNote();
+
+    phone.account.notes.setVisibility(noteId, 'public');
+    await phone.waitUntilIdle();
+
+    expect((await owner.getNote(noteId)).visibility).toBe('private');
   });
 
   test('returns to the server when that version is saved', async () => {

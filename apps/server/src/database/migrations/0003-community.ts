@@ -94,21 +94,18 @@ const createCounterTriggers = sql`
   CREATE TRIGGER update_popularity BEFORE UPDATE OF like_count, comment_count, save_count, published_at ON notes
     FOR EACH ROW EXECUTE FUNCTION update_popularity();
 
-  CREATE FUNCTION count_like() RETURNS trigger LANGUAGE plpgsql AS $$
+  CREATE FUNCTION count_like_or_save() RETURNS trigger LANGUAGE plpgsql AS $$
+  DECLARE
+    count_delta integer := CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END;
   BEGIN
-    UPDATE notes SET like_count = greatest(like_count + CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END, 0)
+    UPDATE notes SET
+      like_count = greatest(like_count + CASE TG_TABLE_NAME WHEN 'likes' THEN count_delta ELSE 0 END, 0),
+      save_count = greatest(save_count + CASE TG_TABLE_NAME WHEN 'saves' THEN count_delta ELSE 0 END, 0)
     WHERE id = coalesce(NEW.note_id, OLD.note_id);
     RETURN NULL;
   END $$;
-  CREATE TRIGGER count_like AFTER INSERT OR DELETE ON likes FOR EACH ROW EXECUTE FUNCTION count_like();
-
-  CREATE FUNCTION count_save() RETURNS trigger LANGUAGE plpgsql AS $$
-  BEGIN
-    UPDATE notes SET save_count = greatest(save_count + CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END, 0)
-    WHERE id = coalesce(NEW.note_id, OLD.note_id);
-    RETURN NULL;
-  END $$;
-  CREATE TRIGGER count_save AFTER INSERT OR DELETE ON saves FOR EACH ROW EXECUTE FUNCTION count_save();
+  CREATE TRIGGER count_like AFTER INSERT OR DELETE ON likes FOR EACH ROW EXECUTE FUNCTION count_like_or_save();
+  CREATE TRIGGER count_save AFTER INSERT OR DELETE ON saves FOR EACH ROW EXECUTE FUNCTION count_like_or_save();
 
   CREATE FUNCTION count_comment() RETURNS trigger LANGUAGE plpgsql AS $$
   DECLARE

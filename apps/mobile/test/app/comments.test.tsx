@@ -2,20 +2,16 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {navigateBack, openTab, pressButton, pressControl, setUpAppTests, typeText} from '../support/app-harness.tsx';
 import {fillRequiredFields, openNewNote} from '../support/editor-actions.ts';
 
-const {createUser, launchSignedIn, runSql} = setUpAppTests();
+const {createOnlyPublicNote, createUser, launchInExplore, launchSignedIn, runSql} = setUpAppTests();
 
 let owner, reader, note;
 
 beforeEach(async () => {
-  await runSql('UPDATE notes SET hidden = true');
-  [owner, reader] = [await createUser(), await createUser()];
-  await reader.fetchBody('PATCH', '/v1/me', {displayName: 'Reader'});
-  note = await owner.createPublicNote({title: 'Park view'});
+  ({owner, reader, note} = await createOnlyPublicNote());
 });
 
 async function openPublicNote(user = reader) {
-  const services = await launchSignedIn(user);
-  await openTab('Explore');
+  const services = await launchInExplore(user);
   await pressButton(/Park view/);
   return services;
 }

@@ -15,7 +15,7 @@ import {
 import {readSampleImage} from '../support/sample-image.ts';
 import {ROW_HEIGHT, scrollList} from '../support/simulate-layout.ts';
 
-const {createUser, launchSignedIn, restartApp, runSql} = setUpAppTests();
+const {createUser, launchInExplore, restartApp, runSql} = setUpAppTests();
 
 let owner;
 
@@ -23,12 +23,6 @@ beforeEach(async () => {
   await runSql('UPDATE notes SET hidden = true');
   owner = await createUser();
 });
-
-async function openExplore(reader?) {
-  const services = await launchSignedIn(reader);
-  await openTab('Explore');
-  return services;
-}
 
 function listRequests(services, pathPattern) {
   return services.network.requests.filter(({path}) => pathPattern.test(path));
@@ -55,7 +49,7 @@ function findLikeButton({isLiked, likeCount}) {
 test('acceptance check 6: a note switched to public reaches an open Latest list with the next poll', async () => {
   await owner.createPublicNote({title: 'Older note'});
   const note = await owner.createNote({title: 'Newer note'});
-  await openExplore();
+  await launchInExplore();
   await pressControl('radio', 'Latest');
   await screen.findByText('Older note');
 
@@ -67,7 +61,7 @@ test('acceptance check 6: a note switched to public reaches an open Latest list 
 
 test('a poll answered after a pull to refresh does not restore a removed note', async () => {
   const note = await owner.createPublicNote({title: 'Park view'});
-  const services = await openExplore();
+  const services = await launchInExplore();
   await pressControl('radio', 'Latest');
   await screen.findByText('Park view');
   const releasePoll = await holdNextFeedResponse(services);
@@ -85,7 +79,7 @@ test('a poll answered after a pull to refresh does not restore a removed note', 
 
 test('shows no New button on a list that has not scrolled', async () => {
   await owner.createPublicNote({title: 'Older note'});
-  await openExplore();
+  await launchInExplore();
   await pressControl('radio', 'Latest');
   await screen.findByText('Older note');
 
@@ -99,7 +93,7 @@ test('shows a New button for a note inserted above the visible rows', async () =
   for (let index = 0; index < 10; index++) {
     await owner.createPublicNote({title: `Home ${index}`});
   }
-  await openExplore();
+  await launchInExplore();
   await pressControl('radio', 'Latest');
   await screen.findByText('Home 9');
   await scrollList(4 * ROW_HEIGHT);
@@ -110,7 +104,7 @@ test('shows a New button for a note inserted above the visible rows', async () =
 });
 
 test('does not poll Latest while another tab is open', async () => {
-  const services = await openExplore();
+  const services = await launchInExplore();
   await pressControl('radio', 'Latest');
   await screen.findByText('No public notes yet');
   await openTab('Profile');
@@ -124,7 +118,7 @@ test('does not poll Latest while another tab is open', async () => {
 test('acceptance check 7: liking twice leaves the count unchanged and the like off', async () => {
   const note = await owner.createPublicNote();
   const reader = await createUser();
-  const services = await openExplore(reader);
+  const services = await launchInExplore(reader);
 
   await pressButton('Like');
   await findLikeButton({isLiked: true, likeCount: 1});
@@ -138,7 +132,7 @@ test('acceptance check 7: liking twice leaves the count unchanged and the like o
 test('a like shows at once with haptics, and rolls back with a toast when refused', async () => {
   await owner.createPublicNote();
   const reader = await createUser();
-  const services = await openExplore(reader);
+  const services = await launchInExplore(reader);
   await findLikeButton({isLiked: false, likeCount: 0});
   await runSql('UPDATE users SET suspended_at = now() WHERE id = $1', [reader.id]);
   const requestGate = Promise.withResolvers();
@@ -156,7 +150,7 @@ test('a like shows at once with haptics, and rolls back with a toast when refuse
 test('a like after a save leaves the save counted once', async () => {
   const note = await owner.createPublicNote();
   const reader = await createUser();
-  await openExplore(reader);
+  await launchInExplore(reader);
   await pressButton('Save');
   await waitFor(async () => expect(await reader.listSaves()).toHaveLength(1));
   // The like of another user shows when the response has been applied.
@@ -174,7 +168,7 @@ test('a like re-renders only its own card', async () => {
     const note = await owner.createPublicNote({photos: [{id: photoId}]});
     await owner.uploadPhoto(note.id, photoId, readSampleImage());
   }
-  const services = await openExplore();
+  const services = await launchInExplore();
   await pressControl('radio', 'Latest');
   await waitFor(() => expect(screen.getAllByRole('button', {name: 'Like'}).filter(receivesTouches)).toHaveLength(2));
   const {CachedImage} = services.components;
@@ -189,7 +183,7 @@ test('a like re-renders only its own card', async () => {
 
 test('a like in Note detail shows on the Explore card', async () => {
   await owner.createPublicNote({title: 'Park view'});
-  await openExplore();
+  await launchInExplore();
   await pressButton(/Park view/);
 
   await pressButton('Like');
@@ -203,7 +197,7 @@ describe('filters', () => {
   beforeEach(async () => {
     await owner.createPublicNote({title: 'Daan sale', dealType: 'buy', city: '臺北市', district: '大安區'});
     await owner.createPublicNote({title: 'Banqiao rental', dealType: 'rent', city: '新北市', district: '板橋區'});
-    await openExplore();
+    await launchInExplore();
     await screen.findByText('Banqiao rental');
   });
 
@@ -238,7 +232,7 @@ test('loads the next page near the end of the list', async () => {
   for (let index = 0; index < 22; index++) {
     await owner.createPublicNote({title: `Home ${index}`});
   }
-  await openExplore();
+  await launchInExplore();
   await pressControl('radio', 'Latest');
   await screen.findByText('Home 21');
 
@@ -252,7 +246,7 @@ test('loads the next page near the end of the list', async () => {
 
 test('shows the last page under an Offline banner after a restart, with Like disabled', async () => {
   await owner.createPublicNote({title: 'Park view'});
-  const services = await openExplore();
+  const services = await launchInExplore();
   await screen.findByText('Park view');
   services.network.setOnline(false);
 
@@ -269,7 +263,7 @@ test('links a note to the other notes on its complex', async () => {
   await owner.createPublicNote({...complex, title: 'Fifth floor'});
   await owner.createPublicNote({...complex, title: 'Ninth floor'});
   await owner.createPublicNote({...complex, district: '信義區', title: 'Second floor'});
-  await openExplore();
+  await launchInExplore();
   await pressButton(/Fifth floor/);
 
   await pressButton('Other notes on this complex');

@@ -1,5 +1,6 @@
 import {parse} from 'csv-parse/sync';
 import {openTab, pressButton, setUpAppTests} from '../support/app-harness.tsx';
+import {SALE} from '../support/sale-content.ts';
 
 const {launchWithNotes} = setUpAppTests();
 
@@ -12,12 +13,7 @@ async function exportCsvRow(content) {
 
 test("the CSV has a sale's true cost and red flags", async () => {
   const row = await exportCsvRow({
-    dealType: 'buy',
-    price: 29_800_000,
-    areaPing: 35.2,
-    parkingPrice: 2_500_000,
-    parkingAreaPing: 8,
-    interiorAreaPing: 18.5,
+    ...SALE,
     privateDetails: {checklistAnswers: {concrete_condition: 'problem'}},
   });
 

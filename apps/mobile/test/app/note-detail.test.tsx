@@ -2,21 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {navigateBack, pressButton, pressControl, setUpAppTests, typeText} from '../support/app-harness.tsx';
+import {SALE} from '../support/sale-content.ts';
 
 const {createUser, launchSignedIn, launchWithNotes, runSql} = setUpAppTests();
-
-const SALE = {
-  title: 'Park view',
-  dealType: 'buy',
-  price: 29_800_000,
-  areaPing: 35.2,
-  parkingPrice: 2_500_000,
-  parkingAreaPing: 8,
-  interiorAreaPing: 18.5,
-  city: '臺北市',
-  district: '大安區',
-  address: '信義路三段147號',
-};
 
 async function openOwnNote(content) {
   const services = await launchWithNotes([{title: 'Park view', ...content}]);

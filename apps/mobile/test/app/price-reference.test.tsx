@@ -1,21 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {pressButton, pressControl, setUpAppTests} from '../support/app-harness.tsx';
 import {insertSales, LAST_YEAR} from '../support/price-transactions.ts';
+import {SALE} from '../support/sale-content.ts';
 
 const {launchWithNotes, restartApp, runSql} = setUpAppTests();
-
-/** TWD 1,003,676 per ping without parking, and TWD 846,591 with it. */
-const SALE = {
-  title: 'Park view',
-  dealType: 'buy',
-  price: 29_800_000,
-  areaPing: 35.2,
-  parkingPrice: 2_500_000,
-  parkingAreaPing: 8,
-  city: '臺北市',
-  district: '大安區',
-  address: '信義路三段147號',
-};
 
 async function openSale(overrides = {}) {
   const services = await launchWithNotes([{...SALE, ...overrides}]);

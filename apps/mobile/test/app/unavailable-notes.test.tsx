@@ -3,20 +3,16 @@ import {navigateBack, openTab, pressButton, setUpAppTests, typeText} from '../su
 
 const UNAVAILABLE_TEXT = 'This note is no longer available';
 
-const {createUser, launchSignedIn, restartApp, runSql} = setUpAppTests();
+const {createOnlyPublicNote, launchInExplore, restartApp} = setUpAppTests();
 
 let owner, reader, note;
 
 beforeEach(async () => {
-  await runSql('UPDATE notes SET hidden = true');
-  [owner, reader] = [await createUser(), await createUser()];
-  await reader.fetchBody('PATCH', '/v1/me', {displayName: 'Reader'});
-  note = await owner.createPublicNote({title: 'Park view'});
+  ({owner, reader, note} = await createOnlyPublicNote());
 });
 
 async function openExplore(user = reader) {
-  const services = await launchSignedIn(user);
-  await openTab('Explore');
+  const services = await launchInExplore(user);
   await screen.findByText('Park view');
   return services;
 }

@@ -5,13 +5,9 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {fileURLToPath, pathToFileURL} from 'node:url';
 
-function joinUri(parent, segments) {
-  return pathToFileURL(path.join(fileURLToPath(parent.uri ?? parent), ...segments)).href;
-}
-
-export class Directory {
+class Entry {
   constructor(parent, ...segments) {
-    this.uri = joinUri(parent, segments);
+    this.uri = pathToFileURL(path.join(fileURLToPath(parent.uri ?? parent), ...segments)).href;
   }
   get exists() {
     return fs.existsSync(fileURLToPath(this.uri));
@@ -19,6 +15,9 @@ export class Directory {
   get name() {
     return path.basename(fileURLToPath(this.uri));
   }
+}
+
+export class Directory extends Entry {
   create({intermediates}) {
     fs.mkdirSync(fileURLToPath(this.uri), {recursive: intermediates});
   }
@@ -31,16 +30,7 @@ export class Directory {
   }
 }
 
-export class File {
-  constructor(parent, ...segments) {
-    this.uri = joinUri(parent, segments);
-  }
-  get exists() {
-    return fs.existsSync(fileURLToPath(this.uri));
-  }
-  get name() {
-    return path.basename(fileURLToPath(this.uri));
-  }
+export class File extends Entry {
   get parentDirectory() {
     return new Directory(this, '..');
   }

@@ -107,6 +107,20 @@ export function setUpAppTests(serverOptions?: ServerProcessOptions) {
     return services;
   }
 
+  /** Creates two users and the owner's note "Park view", which is then the only one in Explore. */
+  async function createOnlyPublicNote() {
+    await runSql('UPDATE notes SET hidden = true');
+    const [owner, reader] = [await createUser(), await createUser()];
+    await reader.fetchBody('PATCH', '/v1/me', {displayName: 'Reader'});
+    return {owner, reader, note: await owner.createPublicNote({title: 'Park view'})};
+  }
+
+  async function launchInExplore(user?: {subject: string}) {
+    const services = await launchSignedIn(user);
+    await openTab('Explore');
+    return services;
+  }
+
   /** Writes a file as the image picker would, and returns its URI. */
   function writePickedFile(content: Uint8Array | string) {
     const path = join(rootDirectory, randomUUID());
@@ -118,5 +132,16 @@ export function setUpAppTests(serverOptions?: ServerProcessOptions) {
     return server.runSql(statement, parameters);
   }
 
-  return {createDevice, createUser, launchApp, launchSignedIn, launchWithNotes, restartApp, runSql, writePickedFile};
+  return {
+    createDevice,
+    createOnlyPublicNote,
+    createUser,
+    launchApp,
+    launchInExplore,
+    launchSignedIn,
+    launchWithNotes,
+    restartApp,
+    runSql,
+    writePickedFile,
+  };
 }

@@ -10,6 +10,7 @@ import {deleteEntry, findEntry, insertEntry} from '../outbox/outbox-rows.ts';
 import {deleteSaveRow, readSave, writeSave} from '../saves/save-rows.ts';
 import {readSetting, writeSetting} from '../settings/setting-rows.ts';
 import {applyNoteTombstone, toNoteContent, toServerState} from './apply-server-note.ts';
+import {isRestoredFromBackup} from './restored-backup.ts';
 
 /** A full page can be several hundred kilobytes, which a weak connection cannot deliver within the default timeout. */
 const PULL_TIMEOUT_MS = 60_000;
@@ -57,8 +58,8 @@ function applyNote(database: Database, serverNote: OwnNote): void {
     content: note && findEntry(database, note.id, 'content') ? note.content : toNoteContent(serverNote),
     serverState: toServerState(serverNote, note?.serverState ?? INITIAL_SERVER_STATE),
   };
-  // A lower revision means that the server was restored from a backup, which lacks this device's version.
-  if (note && serverNote.revision < note.serverState.revision && !isEqual(pulledNote.content, note.content)) {
+  const isRestored = note && isRestoredFromBackup(serverNote, note.serverState.revision);
+  if (isRestored && !isEqual(pulledNote.content, note.content)) {
     saveConflictDraft(database, pulledNote, note.content);
   }
   writeNote(database, pulledNote);
@@ -85,9 +86,10 @@ export function applySave(database: Database, noteId: string, serverSave: Save |
 }
 
 /** Sends the memo again when its revision is ahead of the server's. The resulting conflict merges the two versions. */
-function enqueueMemoLostInRestore(database: Database, {noteId, revision}: Save): void {
+function enqueueMemoLostInRestore(database: Database, serverSave: Save): void {
+  const {noteId} = serverSave;
   const save = readSave(database, noteId);
-  if (save && revision < save.revision && !findEntry(database, noteId, 'save')) {
+  if (save && isRestoredFromBackup(serverSave, save.revision) && !findEntry(database, noteId, 'save')) {
     insertEntry(database, noteId, 'save', {baseRevision: save.revision, baseValue: save.memo, sent: null});
   }
 }

@@ -13,6 +13,7 @@ import type {OutboxEntry} from '../outbox/outbox-entry.ts';
 import {deleteEntry, updateEntry} from '../outbox/outbox-rows.ts';
 import {applyNoteTombstone, toNoteContent, toServerState} from './apply-server-note.ts';
 import {returnRefusal, toRejection} from './rejection.ts';
+import {isRestoredFromBackup} from './restored-backup.ts';
 
 export async function pushContent({database, http}: AccountContext, entry: OutboxEntry<'content'>): Promise<void> {
   const noteId = entry.recordId;
@@ -65,8 +66,7 @@ function rebaseNote(
   const serverContent = toNoteContent(serverNote);
   const versions = {base: baseContent, local: note.content, remote: serverContent};
   // A restored backup does not descend from baseContent, so a merge would revert every edit since the backup.
-  const isRestored = serverNote.revision < entry.data.baseRevision;
-  const mergedContent = isRestored ? null : mergeNoteContent(versions);
+  const mergedContent = isRestoredFromBackup(serverNote, entry.data.baseRevision) ? null : mergeNoteContent(versions);
   const content = mergedContent ?? serverContent;
   const rebasedNote = {...note, content, serverState: toServerState(serverNote, note.serverState)};
   if (isEqual(content, serverContent)) {

@@ -9,6 +9,7 @@ import {deleteEntry, getEntry, updateEntry} from '../outbox/outbox-rows.ts';
 import {updateOwnSaveCount} from '../saves/own-save-count.ts';
 import {deleteSaveRow, readSave, writeSave} from '../saves/save-rows.ts';
 import {isMissingRecord, returnRefusal, toRejection} from './rejection.ts';
+import {isRestoredFromBackup} from './restored-backup.ts';
 
 type SaveEntry = OutboxEntry<'save'>;
 
@@ -52,8 +53,8 @@ function rebaseSave(
     return;
   }
   // A restored backup does not descend from baseMemo. An empty base keeps the lines of both versions.
-  const isRestored = serverSave.revision < entry.data.baseRevision;
-  const memo = mergeText({base: isRestored ? '' : baseMemo, local: save.memo, remote: serverSave.memo});
+  const base = isRestoredFromBackup(serverSave, entry.data.baseRevision) ? '' : baseMemo;
+  const memo = mergeText({base, local: save.memo, remote: serverSave.memo});
   if (memo === serverSave.memo) {
     deleteEntry(database, entry.id);
   } else {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {BottomSheet} from './bottom-sheet.tsx';
 import type {Option} from './option.ts';
+import {RadioGroup} from './radio-group.tsx';
 import {SelectionMark} from './selection-mark.tsx';
 import {Text} from './text.tsx';
 import {spacing} from './tokens.ts';
-import {Touchable} from './touchable.tsx';
 
 interface OptionListProps<Value> {
   options: readonly Option<Value>[];
@@ -13,31 +13,20 @@ interface OptionListProps<Value> {
   onSelect(value: Value): void;
 }
 
-export function OptionList<Value>({options, value, onSelect}: OptionListProps<Value>): ReactElement {
+export function OptionList<Value>(props: OptionListProps<Value>): ReactElement {
   return (
-    <View role="radiogroup">
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onSelect(option.value)}
-            style={styles.option}
-          >
-            <Text
-              variant={isSelected ? 'heading' : 'body'}
-              color={isSelected ? 'primary' : 'text'}
-              style={styles.label}
-            >
-              {option.label}
-            </Text>
-            <SelectionMark isSelected={isSelected} />
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...props}
+      optionStyle={styles.option}
+      renderOption={(optionLabel, isSelected) => (
+        <>
+          <Text variant={isSelected ? 'heading' : 'body'} color={isSelected ? 'primary' : 'text'} style={styles.label}>
+            {optionLabel}
+          </Text>
+          <SelectionMark isSelected={isSelected} />
+        </>
+      )}
+    />
   );
 }
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Option} from './option.ts';
+import {RadioGroup} from './radio-group.tsx';
 import {Text} from './text.tsx';
 import {createThemedStyles} from './theme.ts';
 import {MIN_TOUCH_SIZE, radius, spacing} from './tokens.ts';
-import {Touchable} from './touchable.tsx';
 
 const SEGMENT_INSET = 3;
 
@@ -19,26 +19,21 @@ interface SegmentedControlProps<Value> {
 export function SegmentedControl<Value>({label, options, value, onChange}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
-          >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant={isSelected ? 'heading' : 'body'} color={isSelected ? 'text' : 'onMuted'}>
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      label={label}
+      options={options}
+      value={value}
+      onSelect={onChange}
+      style={styles.track}
+      optionStyle={styles.touchTarget}
+      renderOption={(optionLabel, isSelected) => (
+        <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+          <Text variant={isSelected ? 'heading' : 'body'} color={isSelected ? 'text' : 'onMuted'}>
+            {optionLabel}
+          </Text>
+        </View>
+      )}
+    />
   );
 }
 

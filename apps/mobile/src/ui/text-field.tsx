@@ -13,6 +13,8 @@ import {Text} from './text.tsx';
 import {createThemedStyles, useColors} from './theme.ts';
 import {MIN_TOUCH_SIZE, radius, spacing, typography} from './tokens.ts';
 
+const DEFAULT_MULTILINE_HEIGHT = 144;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   unit?: string;
@@ -28,7 +30,18 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const {label, unit, action, multilineHeight = 144, hint, error, style, onFocus, onBlur, ...inputProps} = props;
+  const {
+    label,
+    unit,
+    action,
+    multilineHeight = DEFAULT_MULTILINE_HEIGHT,
+    hint,
+    error,
+    style,
+    onFocus,
+    onBlur,
+    ...inputProps
+  } = props;
   const {t} = useTranslation();
   const styles = useStyles();
   const colors = useColors();
